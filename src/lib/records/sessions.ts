@@ -1,0 +1,57 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { createSelectSchema } from 'drizzle-zod';
+import { z } from 'zod';
+import { bytes, flag, ofBaby } from './columns';
+
+const session = () => ({
+  ...ofBaby(),
+  /** Null when it was entered and not derived from packets. */
+  sensorId: text(),
+  startAt: integer().notNull(),
+  /** While `ongoing`, how far it has come. */
+  endAt: integer().notNull(),
+  ongoing: flag(),
+});
+
+export const feeds = sqliteTable(
+  'feeds',
+  {
+    ...session(),
+    source: text({ enum: ['bottle', 'breast'] }).notNull(),
+    initialMl: real(),
+    suckedMl: real(),
+    avgFlowMlMin: real(),
+    peakFlowMlMin: real(),
+    liquidTempC: real(),
+    score: integer(),
+  },
+  (feed) => [index('feeds_by_start').on(feed.babyId, feed.startAt)],
+);
+export const feedShape = createSelectSchema(feeds);
+export type Feed = typeof feeds.$inferSelect;
+
+/** A finished bottle feed's flow samples, packed into one row under the feed's id. */
+export const flows = sqliteTable('flows', {
+  ...ofBaby(),
+  sensorId: text().notNull(),
+  packed: bytes().notNull(),
+});
+export const flowShape = createSelectSchema(flows, { packed: z.custom<Uint8Array>(ArrayBuffer.isView) });
+export type Flow = typeof flows.$inferSelect;
+
+export const sleeps = sqliteTable(
+  'sleeps',
+  {
+    ...session(),
+    awakeMin: integer().notNull(),
+    lightMin: integer().notNull(),
+    deepMin: integer().notNull(),
+    remMin: integer().notNull(),
+    score: integer().notNull(),
+    /** The hypnogram. Null when only the minutes for each stage are known. */
+    stages: text(),
+  },
+  (sleep) => [index('sleeps_by_start').on(sleep.babyId, sleep.startAt)],
+);
+export const sleepShape = createSelectSchema(sleeps);
+export type Sleep = typeof sleeps.$inferSelect;

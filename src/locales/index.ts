@@ -1,0 +1,21 @@
+import { createInstance } from 'i18next';
+import * as en from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: { ...en } } },
+  initAsync: false,
+  showSupportNotice: false,
+  // React escapes text, on screen and in the report's markup.
+  interpolation: { escapeValue: false },
+});
+
+export const t = i18n.getFixedT('en');
