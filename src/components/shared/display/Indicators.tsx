@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { t } from '@/locales';
+import { radius, type ColorName, type Tone } from '@/theme';
+import { useTheme } from '../useTheme';
+
+/** A legend's colour key. */
+export function Swatch({ color, outline = color }: { color: ColorName; outline?: ColorName }) {
+  const { colors } = useTheme();
+  return <View style={[styles.swatch, { backgroundColor: colors[color], borderColor: colors[outline] }]} />;
+}
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  progress: number;
+  label: string;
+  tone?: Tone;
+}
+
+export function ProgressBar({ progress, label, tone = 'accent' }: ProgressBarProps) {
+  const { colors } = useTheme();
+  const percent = Math.round(100 * Math.min(1, Math.max(0, progress)));
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, { backgroundColor: `${colors[tone]}26` }]}
+    >
+      <View style={[styles.track, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
+    </View>
+  );
+}
+
+export function Spinner({ size = 22, color = 'accent' }: { size?: number; color?: ColorName }) {
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-label={t('common.loading')} size={size} color={colors[color]} />;
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: 11, height: 11, borderRadius: 4, borderWidth: 1 },
+  track: { height: 8, borderRadius: radius.pill },
+});

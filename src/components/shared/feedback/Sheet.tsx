@@ -1,0 +1,116 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { PropsWithChildren } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/locales';
+import { radius, space } from '@/theme';
+import { IconButton } from '../controls/Button';
+import { Text, TextOrNode } from '../display/Text';
+import { column } from '../layout/insets';
+import { Column, Row } from '../layout/Stacks';
+import { makeStyles } from '../useTheme';
+import { useConfirm } from './Confirm';
+import { useDismissKey } from './useDismissKey';
+
+interface Props extends PropsWithChildren {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Something typed would be lost, so closing asks first. */
+  dirty?: boolean;
+}
+
+// The library's own background and handle announce themselves as sliders.
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+function OpenSheet({ onClose, title, subtitle, dirty, children }: Props) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const confirm = useConfirm();
+  const discard = () =>
+    confirm({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      destructive: true,
+    });
+  const dismiss = async () => {
+    if (!dirty || (await discard())) onClose();
+  };
+  useDismissKey(dismiss);
+
+  return (
+    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={dismiss} style={styles.layer}>
+      <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
+        <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={styles.scrim} />
+      </Animated.View>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={top + space.xl}
+        enablePanDownToClose={!dirty}
+        enableContentPanningGesture={false}
+        keyboardBlurBehavior="restore"
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom: bottom + space.lg }]}>
+            <Row>
+              <Column grow gap={0}>
+                <Text variant="heading" role="heading">
+                  {title}
+                </Text>
+                <TextOrNode color="muted">{subtitle}</TextOrNode>
+              </Column>
+              <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
+            </Row>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+/** Children mount only while it is open, and in the `AppFrame`, outside any provider of the screen's own. */
+export function Sheet(props: Props) {
+  if (!props.open) return null;
+  return (
+    <Portal>
+      <OpenSheet {...props} />
+    </Portal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  layer: { flex: 1, overflow: 'hidden' },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  background: {
+    backgroundColor: colors.sheet,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    marginVertical: space.sm,
+    backgroundColor: colors.outline,
+  },
+  content: { ...column, paddingHorizontal: space.lg, gap: space.md },
+}));

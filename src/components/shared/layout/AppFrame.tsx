@@ -1,0 +1,32 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { space } from '@/theme';
+import { makeStyles } from '../useTheme';
+import { column, InsideFrame, useEdges } from './insets';
+
+/**
+ * Holds the app-wide banners above a navigator and takes the top inset for both. Sheets open in
+ * here, so they can use every provider around the frame.
+ */
+export function AppFrame({ banners, children }: PropsWithChildren<{ banners?: ReactNode }>) {
+  const styles = useStyles();
+  const { top } = useEdges();
+  return (
+    <Portal.Host>
+      <View style={[styles.frame, { paddingTop: top }]}>
+        <ScrollView style={styles.banners} contentContainerStyle={styles.stack} alwaysBounceVertical={false}>
+          {banners}
+        </ScrollView>
+        <InsideFrame value>{children}</InsideFrame>
+      </View>
+    </Portal.Host>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+  // Several alerts at once scroll rather than push the screen away.
+  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+  stack: { ...column, gap: space.xs },
+}));

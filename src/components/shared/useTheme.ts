@@ -1,0 +1,20 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+import { palettes, type Palette } from '@/theme';
+
+const themes = {
+  light: { dark: false, colors: palettes.light },
+  dark: { dark: true, colors: palettes.dark },
+};
+
+export type Theme = typeof themes.light;
+
+export const useTheme = (): Theme => (useColorScheme() === 'dark' ? themes.dark : themes.light);
+
+/** Builds a style sheet for each palette once, and returns the hook that picks between them. */
+export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Palette) => T) {
+  const light = StyleSheet.create(build(palettes.light));
+  const dark = StyleSheet.create(build(palettes.dark));
+  return function useStyles(): T {
+    return useTheme().dark ? dark : light;
+  };
+}
