@@ -113,6 +113,7 @@ CREATE TABLE `alert_events` (
 );
 --> statement-breakpoint
 CREATE INDEX `alert_events_by_start` ON `alert_events` (`babyId`,`startAt`);--> statement-breakpoint
+CREATE INDEX `alert_events_by_end` ON `alert_events` (`endedAt`);--> statement-breakpoint
 CREATE TABLE `alert_rules` (
 	`id` text PRIMARY KEY NOT NULL,
 	`ownerId` text NOT NULL,
@@ -163,7 +164,7 @@ CREATE TABLE `flows` (
 	`updatedAt` integer NOT NULL,
 	`babyId` text NOT NULL,
 	`sensorId` text NOT NULL,
-	`packed` blob NOT NULL
+	`packed` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `sleeps` (
@@ -184,6 +185,7 @@ CREATE TABLE `sleeps` (
 );
 --> statement-breakpoint
 CREATE INDEX `sleeps_by_start` ON `sleeps` (`babyId`,`startAt`);--> statement-breakpoint
+CREATE INDEX `sleeps_by_end` ON `sleeps` (`ongoing`,`endAt`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`kind` text NOT NULL,
@@ -199,6 +201,38 @@ CREATE TABLE `preferences` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `bottle_spells` (
+	`sensorKey` integer NOT NULL,
+	`firstTs` integer NOT NULL,
+	`lastTs` integer NOT NULL,
+	`feedId` text,
+	`loose` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `bottle_spells_by_time` ON `bottle_spells` (`sensorKey`,`lastTs`);--> statement-breakpoint
+CREATE TABLE `limit_changes` (
+	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`babyId` text NOT NULL,
+	`metric` text NOT NULL,
+	`since` integer NOT NULL,
+	`enabled` integer NOT NULL,
+	`low` real,
+	`high` real
+);
+--> statement-breakpoint
+CREATE TABLE `packet_runs` (
+	`sensorKey` integer NOT NULL,
+	`base` integer NOT NULL,
+	`firstSeq` integer NOT NULL,
+	`lastSeq` integer NOT NULL,
+	`origin` integer NOT NULL,
+	`shift` integer NOT NULL,
+	`lastTs` integer NOT NULL,
+	PRIMARY KEY(`sensorKey`, `base`, `firstSeq`)
+);
+--> statement-breakpoint
+CREATE INDEX `packet_runs_by_seq` ON `packet_runs` (`sensorKey`,`lastSeq`);--> statement-breakpoint
+CREATE INDEX `packet_runs_by_time` ON `packet_runs` (`sensorKey`,`lastTs`);--> statement-breakpoint
 CREATE TABLE `samples` (
 	`sensorKey` integer NOT NULL,
 	`seq` integer NOT NULL,
@@ -219,6 +253,28 @@ CREATE TABLE `streams` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `streams_sensorId_unique` ON `streams` (`sensorId`);--> statement-breakpoint
+CREATE TABLE `stage_days` (
+	`babyId` text NOT NULL,
+	`startAt` integer NOT NULL,
+	`endAt` integer NOT NULL,
+	`zone` text NOT NULL,
+	`staged` text NOT NULL,
+	PRIMARY KEY(`babyId`, `startAt`, `endAt`)
+);
+--> statement-breakpoint
+CREATE TABLE `vital_days` (
+	`babyId` text NOT NULL,
+	`startAt` integer NOT NULL,
+	`endAt` integer NOT NULL,
+	`zone` text NOT NULL,
+	`tracked` text NOT NULL,
+	`positions` text NOT NULL,
+	`heartRate` text,
+	`skinTemp` text,
+	`spo2` text,
+	PRIMARY KEY(`babyId`, `startAt`, `endAt`)
+);
+--> statement-breakpoint
 CREATE TABLE `tombstones` (
 	`kind` text NOT NULL,
 	`id` text NOT NULL,
