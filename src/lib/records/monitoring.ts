@@ -54,10 +54,13 @@ export const alertEvents = sqliteTable(
     /** How many times it has fired, and when it last did. */
     firings: integer().notNull(),
     firedAt: integer().notNull(),
-    /** It was over before a phone heard of it, so it never rings. */
+    /** No phone heard of it while it was going on, so it has not fired. */
     missed: flag(),
   },
-  (event) => [index('alert_events_by_start').on(event.babyId, event.startAt)],
+  (event) => [
+    index('alert_events_by_start').on(event.babyId, event.startAt),
+    index('alert_events_by_end').on(event.endedAt),
+  ],
 );
 export const alertEventShape = createSelectSchema(alertEvents);
 export type AlertEvent = typeof alertEvents.$inferSelect;

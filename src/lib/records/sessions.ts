@@ -1,7 +1,6 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createSelectSchema } from 'drizzle-zod';
-import { z } from 'zod';
-import { bytes, flag, ofBaby } from './columns';
+import { flag, ofBaby } from './columns';
 
 const session = () => ({
   ...ofBaby(),
@@ -34,9 +33,9 @@ export type Feed = typeof feeds.$inferSelect;
 export const flows = sqliteTable('flows', {
   ...ofBaby(),
   sensorId: text().notNull(),
-  packed: bytes().notNull(),
+  packed: text().notNull(),
 });
-export const flowShape = createSelectSchema(flows, { packed: z.custom<Uint8Array>(ArrayBuffer.isView) });
+export const flowShape = createSelectSchema(flows);
 export type Flow = typeof flows.$inferSelect;
 
 export const sleeps = sqliteTable(
@@ -48,10 +47,13 @@ export const sleeps = sqliteTable(
     deepMin: integer().notNull(),
     remMin: integer().notNull(),
     score: integer().notNull(),
-    /** The hypnogram. Null when only the minutes for each stage are known. */
+    /** The hypnogram, a letter for each minute (see `stageSpans`). Null when only the minutes for each stage are known. */
     stages: text(),
   },
-  (sleep) => [index('sleeps_by_start').on(sleep.babyId, sleep.startAt)],
+  (sleep) => [
+    index('sleeps_by_start').on(sleep.babyId, sleep.startAt),
+    index('sleeps_by_end').on(sleep.ongoing, sleep.endAt),
+  ],
 );
 export const sleepShape = createSelectSchema(sleeps);
 export type Sleep = typeof sleeps.$inferSelect;

@@ -1,0 +1,3 @@
+export * from './episodes';
+export * from './events';
+export * from './limits';

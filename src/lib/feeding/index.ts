@@ -1,0 +1,4 @@
+export * from './flow';
+export * from './score';
+export * from './session';
+export * from './spells';

@@ -1,0 +1,4 @@
+export * from './admit';
+export { showsWrongClock } from './clock';
+export * from './decode';
+export * from './runs';

@@ -1,0 +1,2 @@
+export * from './sessions';
+export { sleepScore, stageSpans, type StageMinutes, type StageSpan } from './stages';
