@@ -1,4 +1,4 @@
-export type SensorKind = 'body' | 'bottle';
+import type { SensorKind } from '@/lib/records';
 
 /** Why the phone can or cannot reach sensors. `locationOff` stops scans up to Android 11. */
 export type RadioState = 'ready' | 'off' | 'denied' | 'locationOff' | 'unavailable';

@@ -1,0 +1,108 @@
+import type { BleManager } from 'react-native-ble-plx';
+
+import type { SensorListener, SensorSession, SensorTarget } from '@/services/sensorLink';
+
+import { connect } from './connection';
+import type { Radio } from './radio';
+import type { Scanner } from './scanner';
+
+/** The wait after each failure in a row. The first retry needs no timer, which iOS would suspend. */
+const BACK_OFF_MS = [0, 1000, 2000, 4000, 8000, 15_000];
+const LONGEST_BACK_OFF_MS = 30_000;
+/** A connection that lasted this long was not a failure. */
+const STEADY_MS = 10_000;
+const LOOK_AROUND_MS = 10_000;
+
+interface Bluetooth {
+  ble: BleManager;
+  radio: Radio;
+  scanner: Scanner;
+}
+
+/** Keeps one sensor connected until closed. */
+export function openSession(
+  { ble, radio, scanner }: Bluetooth,
+  target: SensorTarget,
+  listener: SensorListener,
+): SensorSession {
+  let { address } = target;
+  let connection: ReturnType<typeof connect> | null = null;
+  let readyAt: number | null = null;
+  let failures = 0;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let stopLooking = () => {};
+  let running = false;
+
+  function hangUp() {
+    clearTimeout(retry);
+    stopLooking();
+    void connection?.close();
+    connection = null;
+    if (readyAt === null) return;
+    if (Date.now() - readyAt >= STEADY_MS) failures = 0;
+    readyAt = null;
+    listener.onDisconnected();
+  }
+
+  function dial(to: string, justSeen: boolean) {
+    const attempt = connect(ble, {
+      ...target,
+      address: to,
+      justSeen,
+      onPacket: listener.onPacket,
+      onReady(greeting) {
+        stopLooking();
+        readyAt = Date.now();
+        listener.onConnected(greeting);
+      },
+      onLost(cause) {
+        if (connection !== attempt) return;
+        connection = null;
+        if (cause === 'anotherSensor') address = null;
+        hangUp();
+        const wait = BACK_OFF_MS[failures++] ?? LONGEST_BACK_OFF_MS;
+        if (wait) retry = setTimeout(seek, wait);
+        else seek();
+      },
+    });
+    connection = attempt;
+  }
+
+  /** Waits at the known address, and scans for a while too, since an address can change. */
+  function seek() {
+    if (!running) return;
+    const stopScan = scanner.listen((found, foundAt) => {
+      if (found.hardwareId !== target.hardwareId || foundAt === address) return;
+      hangUp();
+      address = foundAt;
+      dial(foundAt, true);
+    });
+    const limit = address ? setTimeout(stopScan, LOOK_AROUND_MS) : undefined;
+    stopLooking = () => {
+      clearTimeout(limit);
+      stopScan();
+    };
+    if (address) dial(address, false);
+  }
+
+  const stopWatching = radio.watch(() => {
+    if (running === radio.canConnect()) return;
+    running = !running;
+    failures = 0;
+    hangUp();
+    seek();
+  });
+
+  return {
+    async backfill(after, onPacket) {
+      if (!connection || readyAt === null) throw new Error('The sensor is not connected');
+      await connection.backfill(after, onPacket);
+    },
+    close() {
+      running = false;
+      readyAt = null;
+      stopWatching();
+      hangUp();
+    },
+  };
+}

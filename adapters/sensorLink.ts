@@ -1,0 +1,3 @@
+import { createBluetoothLink } from './bluetooth/link';
+
+export const sensorLink = createBluetoothLink();
