@@ -1,1 +1,21 @@
-export const charts = {};
+export const charts = {
+  noData: 'No data',
+  notTracked: 'Not tracked',
+  partOf: '{{period}} · part day',
+  spread: '{{mean}} ({{min}} – {{max}})',
+  low: 'Low {{value}}',
+  high: 'High {{value}}',
+  start: 'Start',
+  birth: 'Birth',
+  due: 'Due',
+  thisReport: 'This report',
+  ageIn: { weeks: 'Age in weeks', months: 'Age in months', years: 'Age in years' },
+  correctedAgeIn: {
+    weeks: 'Corrected age in weeks',
+    months: 'Corrected age in months',
+    years: 'Age in years, corrected until 2',
+  },
+  stages: { awake: 'Awake', rem: 'REM', light: 'Light', deep: 'Deep' },
+  asleep: 'Asleep',
+  scoredSleep: '{{duration}} · score {{score}}',
+};

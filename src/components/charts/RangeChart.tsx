@@ -1,0 +1,96 @@
+import { dayOf } from '@/lib/days';
+import type { Quantity } from '@/lib/units';
+import { t } from '@/locales';
+import { BottomAxis, SideAxis } from './parts/Axes';
+import { Shape, useCanvas } from './parts/canvas';
+import { AlertMarks, Hatching, LimitLines, PeriodLine, type ChartAlert, type Limits } from './parts/marks';
+import { boxesPath, type Point } from './parts/paths';
+import { columnsOf, periodDetail, periodTicks, type ChartPeriod } from './parts/periods';
+import { clamp, plotOf } from './parts/plot';
+import { Readout } from './parts/Readout';
+import { markBeyond, vitalScale, type Spread } from './parts/vitalScale';
+
+interface RangeChartProps {
+  periods: readonly (ChartPeriod & Spread)[];
+  quantity: Quantity;
+  limits?: Limits;
+  alerts?: readonly ChartAlert[];
+  /** Off where a chart beside this one names the limits. */
+  namesLimits?: boolean;
+}
+
+/** A vital's lowest, mean and highest reading for each day, week or month. */
+export function RangeChart({ periods, quantity, limits, alerts = [], namesLimits = true }: RangeChartProps) {
+  const canvas = useCanvas();
+  const { format } = canvas;
+  const plot = plotOf(canvas);
+  const columns = columnsOf(plot, periods.length);
+  const { y, ticks } = vitalScale(
+    canvas,
+    plot,
+    quantity,
+    periods.flatMap(({ min, max }) => [min, max]),
+    limits,
+  );
+  const means = periods.map(({ mean }, index): Point | null =>
+    mean === null ? null : [columns.x(index), y(mean)],
+  );
+
+  const thickness = clamp(columns.step * 0.55, 1, 14);
+  const bars = (part: boolean) =>
+    boxesPath(
+      periods.flatMap(({ min, max, part: isPart = false }, index) =>
+        min === null || max === null || isPart !== part
+          ? []
+          : [columns.box(index, thickness, y(max), y(min))],
+      ),
+      thickness / 2,
+    );
+
+  const marks = alerts.flatMap(({ at, value, label }) => {
+    const day = dayOf(at);
+    const index = periods.findIndex(({ from, to }) => from <= day && day <= to);
+    const period = periods[index];
+    if (!period) return [];
+    const high = value >= (period.mean ?? value);
+    return [
+      { x: columns.x(index), y: markBeyond(y((high ? period.max : period.min) ?? value), high), label },
+    ];
+  });
+
+  const read = (touchX: number) => {
+    const index = columns.indexAt(touchX);
+    const period = periods[index];
+    if (!period) return;
+    const { min, mean, max } = period;
+    const title =
+      min === null || mean === null || max === null
+        ? t('charts.notTracked')
+        : t('charts.spread', {
+            mean: format.quantity(quantity, mean),
+            min: format.value(quantity, min),
+            max: format.value(quantity, max),
+          });
+    return { x: columns.x(index), y: means[index]?.[1], title, detail: periodDetail(format, period) };
+  };
+
+  return (
+    <>
+      <SideAxis plot={plot} ticks={ticks} />
+      <Hatching boxes={columns.gaps(means)} />
+      <BottomAxis plot={plot} ticks={periodTicks(canvas, columns, periods)} />
+      <Shape d={bars(false)} fill="vitalRange" />
+      <Shape d={bars(true)} fill="card" stroke="vitalRange" weight={1.3} />
+      <LimitLines
+        plot={plot}
+        y={y}
+        quantity={quantity}
+        limits={limits}
+        labels={namesLimits ? 'inside' : 'none'}
+      />
+      <PeriodLine periods={periods} points={means} step={columns.step} color="vitals" />
+      <AlertMarks marks={marks} />
+      <Readout plot={plot} read={read} />
+    </>
+  );
+}
