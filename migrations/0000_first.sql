@@ -191,7 +191,8 @@ CREATE TABLE `outbox` (
 	`kind` text NOT NULL,
 	`id` text NOT NULL,
 	`babyId` text,
-	`revision` integer DEFAULT 1 NOT NULL
+	`revision` integer DEFAULT 1 NOT NULL,
+	`held` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `outbox_by_record` ON `outbox` (`kind`,`id`);--> statement-breakpoint
@@ -203,6 +204,7 @@ CREATE TABLE `preferences` (
 --> statement-breakpoint
 CREATE TABLE `bottle_spells` (
 	`sensorKey` integer NOT NULL,
+	`isSession` integer NOT NULL,
 	`firstTs` integer NOT NULL,
 	`lastTs` integer NOT NULL,
 	`feedId` text,
@@ -210,6 +212,7 @@ CREATE TABLE `bottle_spells` (
 );
 --> statement-breakpoint
 CREATE INDEX `bottle_spells_by_time` ON `bottle_spells` (`sensorKey`,`lastTs`);--> statement-breakpoint
+CREATE INDEX `bottle_spells_by_feed` ON `bottle_spells` (`feedId`);--> statement-breakpoint
 CREATE TABLE `limit_changes` (
 	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`babyId` text NOT NULL,
@@ -273,6 +276,23 @@ CREATE TABLE `vital_days` (
 	`skinTemp` text,
 	`spo2` text,
 	PRIMARY KEY(`babyId`, `startAt`, `endAt`)
+);
+--> statement-breakpoint
+CREATE TABLE `cursors` (
+	`babyId` text NOT NULL,
+	`kind` text NOT NULL,
+	`since` integer NOT NULL,
+	`behind` integer NOT NULL,
+	`oldest` text,
+	PRIMARY KEY(`babyId`, `kind`)
+);
+--> statement-breakpoint
+CREATE TABLE `unsaved_edits` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`babyId` text,
+	`kind` text NOT NULL,
+	`reason` text NOT NULL,
+	`entry` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `tombstones` (
