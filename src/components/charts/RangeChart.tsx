@@ -1,4 +1,4 @@
-import { dayOf } from '@/lib/days';
+import { dayOf, type Span } from '@/lib/days';
 import type { Quantity } from '@/lib/units';
 import { t } from '@/locales';
 import { BottomAxis, SideAxis } from './parts/Axes';
@@ -6,12 +6,14 @@ import { Shape, useCanvas } from './parts/canvas';
 import { AlertMarks, Hatching, LimitLines, PeriodLine, type ChartAlert, type Limits } from './parts/marks';
 import { boxesPath, type Point } from './parts/paths';
 import { columnsOf, periodDetail, periodTicks, type ChartPeriod } from './parts/periods';
-import { clamp, plotOf } from './parts/plot';
+import { plotOf } from './parts/plot';
 import { Readout } from './parts/Readout';
 import { markBeyond, vitalScale, type Spread } from './parts/vitalScale';
 
 interface RangeChartProps {
-  periods: readonly (ChartPeriod & Spread)[];
+  periods: readonly (ChartPeriod & Spread & Partial<Span>)[];
+  /** Each period is the hour from its `startAt` to its `endAt`. */
+  hourly?: boolean;
   quantity: Quantity;
   limits?: Limits;
   alerts?: readonly ChartAlert[];
@@ -19,8 +21,15 @@ interface RangeChartProps {
   namesLimits?: boolean;
 }
 
-/** A vital's lowest, mean and highest reading for each day, week or month. */
-export function RangeChart({ periods, quantity, limits, alerts = [], namesLimits = true }: RangeChartProps) {
+/** A vital's lowest, mean and highest reading for each hour, day, week or month. */
+export function RangeChart({
+  periods,
+  hourly,
+  quantity,
+  limits,
+  alerts = [],
+  namesLimits = true,
+}: RangeChartProps) {
   const canvas = useCanvas();
   const { format } = canvas;
   const plot = plotOf(canvas);
@@ -36,7 +45,8 @@ export function RangeChart({ periods, quantity, limits, alerts = [], namesLimits
     mean === null ? null : [columns.x(index), y(mean)],
   );
 
-  const thickness = clamp(columns.step * 0.55, 1, 14);
+  // Columns too narrow to tell apart run together into a band.
+  const thickness = columns.step < 3 ? columns.step + 0.2 : Math.min(columns.step * 0.55, 14);
   const bars = (part: boolean) =>
     boxesPath(
       periods.flatMap(({ min, max, part: isPart = false }, index) =>
@@ -44,12 +54,14 @@ export function RangeChart({ periods, quantity, limits, alerts = [], namesLimits
           ? []
           : [columns.box(index, thickness, y(max), y(min))],
       ),
-      thickness / 2,
+      columns.step < 3 ? 0 : thickness / 2,
     );
 
   const marks = alerts.flatMap(({ at, value, label }) => {
     const day = dayOf(at);
-    const index = periods.findIndex(({ from, to }) => from <= day && day <= to);
+    const index = periods.findIndex(
+      ({ from, to, endAt = Infinity }) => from <= day && day <= to && at < endAt,
+    );
     const period = periods[index];
     if (!period) return [];
     const high = value >= (period.mean ?? value);
@@ -71,7 +83,11 @@ export function RangeChart({ periods, quantity, limits, alerts = [], namesLimits
             min: format.value(quantity, min),
             max: format.value(quantity, max),
           });
-    return { x: columns.x(index), y: means[index]?.[1], title, detail: periodDetail(format, period) };
+    const detail =
+      hourly && period.startAt
+        ? format.dateTime(period.startAt, 'weekdayShort')
+        : periodDetail(format, period);
+    return { x: columns.x(index), y: means[index]?.[1], title, detail };
   };
 
   return (

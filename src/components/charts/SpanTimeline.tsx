@@ -4,7 +4,7 @@ import { BottomAxis } from './parts/Axes';
 import { useCanvas } from './parts/canvas';
 import { clockScale } from './parts/clock';
 import { Lanes, lanePlot, readLanes, type Lane } from './parts/lanes';
-import { Hatching } from './parts/marks';
+import { AlertMarks, Hatching } from './parts/marks';
 import { Readout } from './parts/Readout';
 import { uncovered } from './parts/time';
 
@@ -14,12 +14,13 @@ interface SpanTimelineProps {
   /** The present. Later time is left blank, since it is no gap. */
   until?: number;
   lanes: readonly Lane[];
+  alerts?: readonly { at: number }[];
 }
 
 /** One named lane for each state, such as a position or an activity. Time in no lane is hatched. */
-export function SpanTimeline({ from, to, until = to, lanes }: SpanTimelineProps) {
+export function SpanTimeline({ from, to, until = to, lanes, alerts = [] }: SpanTimelineProps) {
   const canvas = useCanvas();
-  const plot = lanePlot(canvas, lanes);
+  const plot = lanePlot(canvas, lanes, alerts.length > 0 ? 1.2 : undefined);
   const { x, ticks } = clockScale(canvas, plot, from, to);
   const spans: Span[] = lanes.flatMap((lane) => lane.spans).sort((a, b) => a.startAt - b.startAt);
   const gaps = uncovered(spans, { startAt: from, endAt: Math.min(to, until) }, 2 * MINUTE);
@@ -39,6 +40,7 @@ export function SpanTimeline({ from, to, until = to, lanes }: SpanTimelineProps)
       <Hatching boxes={gaps.map((gap) => ({ ...plot, left: x(gap.startAt), right: x(gap.endAt) }))} />
       <Lanes plot={plot} x={x} lanes={lanes} />
       <BottomAxis plot={plot} ticks={ticks} />
+      <AlertMarks marks={alerts.map(({ at }) => ({ x: x(Math.max(from, at)), y: plot.top / 2 }))} />
       <Readout plot={plot} read={read} />
     </>
   );

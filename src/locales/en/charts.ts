@@ -17,5 +17,6 @@ export const charts = {
   },
   stages: { awake: 'Awake', rem: 'REM', light: 'Light', deep: 'Deep' },
   asleep: 'Asleep',
+  reportMade: 'Report made {{time}}',
   scoredSleep: '{{duration}} · score {{score}}',
 };

@@ -1,4 +1,5 @@
-import { dayCount, type DayRange } from '@/lib/days';
+import { mean, rollups } from 'd3-array';
+import { dayCount, daysBetween, type Day, type DayRange } from '@/lib/days';
 import type { Format } from '@/lib/format';
 import { t } from '@/locales';
 import type { Tick } from './Axes';
@@ -50,42 +51,43 @@ export function columnsOf(plot: Box, count: number) {
 
 export type Columns = ReturnType<typeof columnsOf>;
 
-/** As many dates as fit under the columns, a round number of periods apart. */
+const MONTHS_FROM_DAYS = 150;
+
+/** As many dates as fit under the columns, a round number of days or months apart. */
 export function periodTicks(
   { format, fontSize }: Canvas,
   { x, step }: Columns,
   periods: readonly DayRange[],
 ): Tick[] {
-  const stride = (ems: number, choices: number[]) =>
-    choices.find((choice) => choice * step >= ems * fontSize) ?? Math.ceil((ems * fontSize) / step);
-  const label = (
-    keep: (day: string, index: number) => boolean,
-    text: (day: string, index: number) => string,
-  ) =>
-    periods.flatMap(({ from }, index) =>
-      keep(from, index) ? [{ x: x(index), label: text(from, index) }] : [],
-    );
-  const days = Math.max(...periods.slice(0, 2).map(dayCount));
+  const [first, last] = [periods[0], periods[periods.length - 1]];
+  if (!first || !last) return [];
+  const days = dayCount({ from: first.from, to: last.to });
+  const emsPerDay = (step * periods.length) / days / fontSize;
+  const placed = periods.map(({ from, to }, index) => ({ from, to, x: x(index) }));
+  const middles = (keyOf: (period: DayRange) => Day) =>
+    rollups(placed, (group) => mean(group, (period) => period.x) ?? 0, keyOf);
 
-  if (days > 7) {
-    const month = (day: string) => Number(day.slice(5, 7)) - 1;
-    const every = stride(3.2, [1, 2, 3, 6, 12]);
-    return label(
-      (day) => month(day) % every === 0,
-      (day) => (month(day) === 0 ? day.slice(0, 4) : format.date(day, 'month')),
-    );
+  if (days >= MONTHS_FROM_DAYS) {
+    const month = (day: Day) => Number(day.slice(5, 7)) - 1;
+    const every = [1, 2, 3, 6].find((months) => months * 30 * emsPerDay >= 3.2) ?? 12;
+    const whole = (day: Day) =>
+      step > 3 * fontSize || (day >= first.from && daysBetween(day, last.to) * emsPerDay * every > 2);
+    return middles(({ from }) => `${from.slice(0, 7)}-01`)
+      .filter(([day]) => month(day) % every === 0 && whole(day))
+      .map(([day, middle]) => ({ x: middle, label: format.date(day, month(day) === 0 ? 'year' : 'month') }));
   }
-  if (days === 1 && periods.length <= 7) {
-    return label(
-      () => true,
-      (day) => format.date(day, step > 6 * fontSize ? 'weekdayShort' : 'weekday'),
-    );
+  if (days <= 7) {
+    const style = emsPerDay > 6.5 ? 'weekdayShort' : 'weekday';
+    return middles(({ from }) => from).map(([day, middle]) => ({
+      x: middle,
+      label: format.date(day, style),
+    }));
   }
-  const every = stride(5.4, days === 1 ? [1, 2, 3, 4, 7, 14] : [1, 2, 4, 8, 13]);
-  return label(
-    (_, index) => (periods.length - 1 - index) % every === 0,
-    (day) => format.date(day, 'dayMonth'),
-  );
+  const least = (5.4 * fontSize) / step;
+  const every = [1, 2, 3, 4, 7, 14].find((count) => count >= least) ?? Math.ceil(least);
+  return placed
+    .filter((_, index) => (periods.length - 1 - index) % every === 0)
+    .map((period) => ({ x: period.x, label: format.date(period.from, 'dayMonth') }));
 }
 
 /** Every day's number, with the month under the first of each. */
