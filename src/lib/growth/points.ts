@@ -67,13 +67,5 @@ export function growthPoints(
   return points;
 }
 
-/** The latest point's gain since the nearest one at least a week before it. Takes points oldest first. */
-export function weeklyTrend(points: readonly Dated[]): Gain | null {
-  const latest = points.at(-1);
-  if (!latest) return null;
-  const gains = points.map((point) => gainBetween(point, latest));
-  return gains.filter((gain) => gain.perWeek !== null).at(-1) ?? null;
-}
-
 /** A gain in weight reads better in grams or ounces. */
 export const gainQuantity = (measure: Measure) => (measure === 'weightKg' ? 'weightGain' : measure);

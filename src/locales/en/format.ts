@@ -33,6 +33,9 @@ export const format = {
   daysAgo_one: '{{count}} day ago',
   daysAgo_other: '{{count}} days ago',
 
+  beforeBirth: 'That is before the birth date.',
+  inFuture: 'That is in the future.',
+
   birth: 'Birth',
   newborn: 'Newborn',
   days_one: '{{count}} day',

@@ -1,1 +1,48 @@
-export const growth = {};
+export const growth = {
+  title: 'Growth',
+  add: 'Add',
+  addMeasurement: 'Add measurement',
+  editMeasurement: 'Edit measurement',
+  saveMeasurement: 'Save measurement',
+  deleteMeasurement: 'Delete measurement',
+  saved: 'Measurement saved',
+  deleted: 'Measurement deleted',
+
+  measureChoice: 'Chart',
+  measure: { weightKg: 'Weight', heightCm: 'Length', headCm: 'Head' },
+  curves: { female: 'WHO curves for girls', male: 'WHO curves for boys' },
+  chartSummary_one: '{{measure}} for age on the WHO percentile curves. One point: {{latest}}.',
+  chartSummary_other:
+    '{{measure}} for age on the WHO percentile curves. {{count}} points, the latest {{latest}}.',
+  chartSummary_zero: '{{measure}} for age on the WHO percentile curves. No points yet.',
+  noPercentile: 'No percentile',
+  corrected: 'Percentiles use corrected age, counted from the due date, until age 2.',
+  beforeDueDate: 'A measurement from before the due date is saved without a percentile.',
+  pastTables: 'The WHO curves end at age 5, so later measurements are saved without a percentile.',
+  credit: 'Curves: WHO Child Growth Standards.',
+
+  changeOver_one: 'over {{count}} day',
+  changeOver_other: 'over {{count}} days',
+  perWeek: 'a week',
+  percentileBefore: 'percentile on {{date}}',
+
+  measurements: 'Measurements',
+  entries_one: '{{count}} entry',
+  entries_other: '{{count}} entries',
+  emptyTitle: 'No measurements yet',
+  emptyMessage: 'Add a weight, length or head size, and it appears on the curves with its percentile.',
+
+  form: {
+    date: 'Date',
+    pounds: 'Weight, pounds',
+    ounces: 'Ounces',
+    atLeastOne: 'Enter at least one value',
+    needsOne: 'Enter a weight, length or head size.',
+    notANumber: 'Use digits and one decimal mark at most.',
+    tooManyOunces: 'Ounces must be under 16.',
+    wholePounds: 'Use whole pounds when you add ounces.',
+    tooLow: 'Too low for this age. Check the number and date.',
+    tooHigh: 'Too high for this age. Check the number and date.',
+    didYouMean: 'Too high for this age. Did you mean {{suggestion}}?',
+  },
+};
