@@ -3,7 +3,7 @@ export { Chip, Segmented } from './controls/Choices';
 export { Checkbox, CheckMark, Switch } from './controls/Toggles';
 export { Touchable } from './controls/Touchable';
 export { Hint, WellnessLine } from './display/Footnotes';
-export { HeroNumber } from './display/HeroNumber';
+export { HeroNumber, Stat } from './display/HeroNumber';
 export { Icon, TintedIcon, type IconName } from './display/Icon';
 export { ProgressBar, Spinner, Swatch } from './display/Indicators';
 export { Mark } from './display/Mark';
