@@ -162,8 +162,7 @@ service cloud.firestore {
     function isFlow(data) {
       return recordHolds(data, ['sensorId', 'packed'])
         && isFromMySensor(data)
-        && data.packed is bytes
-        && data.packed.size() <= 700000;
+        && isText(data.packed, 900000);
     }
 
     function isSleep(data) {

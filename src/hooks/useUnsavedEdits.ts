@@ -1,0 +1,17 @@
+import { dismissUnsaved, readUnsaved, typedInto } from '@/services/sync/unsaved';
+import { useFormat } from './useFormat';
+import { useStoreAction } from './useStoreAction';
+import { useStoreQuery } from './useStoreQuery';
+
+/** The edits that sync has undone, oldest first, each with what was typed into it. */
+export function useUnsavedEdits() {
+  const format = useFormat();
+  const { data = [] } = useStoreQuery(['unsavedEdits'], readUnsaved);
+  const edits = data.map((edit) => {
+    const lines = typedInto(edit.entry).map((typed) =>
+      typeof typed === 'string' ? typed : format.quantity(...typed),
+    );
+    return { ...edit, typed: lines.join('\n') };
+  });
+  return { edits, dismiss: useStoreAction(dismissUnsaved).mutate };
+}

@@ -1,0 +1,49 @@
+import { and, eq, notInArray } from 'drizzle-orm';
+import { membershipId, memberships, type Kind } from '@/lib/records';
+import { collectionPath, documentPath, type CloudKind } from '@/lib/records/cloud';
+import { followChanges } from './changes';
+import { FIRST_PAGES } from './collections';
+import type { BabyContext } from './context';
+import { readCursors } from './cursors';
+import { fetchFirstPage, fetchHistory } from './history';
+import { placeDocuments } from './incoming';
+import { watch } from './watch';
+
+function followMembers(context: BabyContext) {
+  const { babyId, store } = context;
+  return watch(
+    context,
+    { collection: collectionPath('membership'), field: 'babyId', equals: babyId },
+    (members) => {
+      // This account's own membership goes only together with the baby.
+      const staying = [membershipId(babyId, store.userId), ...members.map(({ id }) => id)];
+      const gone = and(eq(memberships.babyId, babyId), notInArray(memberships.id, staying));
+      return placeDocuments(context, 'membership', members, ({ db }) => db.delete(memberships).where(gone));
+    },
+  );
+}
+
+/** Pulls everything about one baby for as long as the scope lasts. `onCurrent` hears of each kind that has caught up. */
+export async function followBaby(context: BabyContext, onCurrent: (kind: CloudKind) => void): Promise<void> {
+  const { babyId, scope, store } = context;
+  const followDocument = (kind: Kind) =>
+    watch(context, { document: documentPath(kind, babyId, babyId) }, async (documents) => {
+      await placeDocuments(context, kind, documents);
+      onCurrent(kind);
+    });
+  void scope.persist(() => followDocument('baby'));
+  void scope.persist(() => followDocument('invite'));
+  void scope.persist(() => followMembers(context));
+
+  const stored = await scope.persist(() => store.read((db) => readCursors(db, babyId)));
+  for (const kinds of FIRST_PAGES) {
+    const started = kinds.map(async (kind) => {
+      const cursor =
+        stored.find((each) => each.kind === kind) ??
+        (await scope.persist(() => fetchFirstPage(context, kind)));
+      void followChanges(context, cursor, () => onCurrent(kind));
+    });
+    await Promise.all(started);
+  }
+  await scope.persist(() => fetchHistory(context));
+}

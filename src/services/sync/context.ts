@@ -1,0 +1,34 @@
+import { membershipId } from '@/lib/records';
+import type { Clock } from '../clock';
+import type { Files } from '../files/paths';
+import { findRecord, type Db, type Store, type Tx } from '../store';
+import type { Scope } from './scope';
+import type { SyncServer } from './server';
+
+/** One account on one phone, and what it syncs with. */
+export interface SyncOptions {
+  store: Store;
+  files: Files;
+  server: SyncServer;
+  clock: Clock;
+  /** Hears of each failure. Sync tries again by itself. */
+  onFailure(error: unknown): void;
+}
+
+export interface SyncContext extends SyncOptions {
+  scope: Scope;
+}
+
+export interface BabyContext extends SyncContext {
+  babyId: string;
+}
+
+export const isMember = async (db: Db, babyId: string, userId: string) =>
+  (await findRecord(db, 'membership', membershipId(babyId, userId))) !== null;
+
+/** Stores something pulled, unless the phone has forgotten the baby while it was on its way. */
+export function writePulled({ store, scope, babyId }: BabyContext, job: (tx: Tx) => PromiseLike<unknown>) {
+  return store.write(async (tx) => {
+    if (!scope.ended && (await isMember(tx.db, babyId, tx.userId))) await job(tx);
+  });
+}

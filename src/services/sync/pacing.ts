@@ -1,0 +1,60 @@
+import isEqual from 'lodash.isequal';
+import { HOUR, SECOND } from '@/lib/days';
+import type { Entry } from '@/lib/records';
+import type { Version } from './adopt';
+
+/** A block goes out each minute. Progress that has waited longer has no body sensor to ride with. */
+const WAIT_FOR_A_RIDE = 65 * SECOND;
+/** Progress that has had its ride and then stays as it is goes into its own document at last. */
+const SETTLE_AFTER = HOUR;
+
+/** What other phones must hear of at once about a record that keeps changing. Null if that is all of it. */
+function milestoneOf(entry: Entry): unknown {
+  if ('hardwareId' in entry) {
+    return [entry.name, entry.firmware, entry.state === 'connected', entry.state === 'unpaired'];
+  }
+  if ('firings' in entry) return entry.endedAt === null ? entry.firings : null;
+  return 'ongoing' in entry && entry.ongoing ? 'begun' : null;
+}
+
+interface Pace {
+  /** As the record's own document has it. */
+  milestone: unknown;
+  waitingSince?: number;
+  ride?: { at: number; updatedAt: number };
+}
+
+const keyOf = ({ kind, entry }: Version) => `${kind}/${entry.id}`;
+
+/**
+ * Decides when a queued record is worth a write of its own. A feed changes each second, and only its start
+ * and end are. It forgets all in a restart, after which everything queued is sent at once.
+ */
+export class Pacer {
+  private readonly paces = new Map<string, Pace>();
+
+  /** Zero or less if the record is due. */
+  delay(queued: Version, now: number): number {
+    const pace = this.paces.get(keyOf(queued));
+    if (!pace || !isEqual(pace.milestone, milestoneOf(queued.entry))) return 0;
+    const [since, wait] =
+      pace.ride?.updatedAt === queued.entry.updatedAt
+        ? [pace.ride.at, SETTLE_AFTER]
+        : [(pace.waitingSince ??= now), WAIT_FOR_A_RIDE];
+    // A clock that is set back must not prolong the wait.
+    return wait - Math.abs(now - since);
+  }
+
+  rode(queued: Version, now: number): void {
+    const pace = this.paces.get(keyOf(queued));
+    const { updatedAt } = queued.entry;
+    if (!pace || pace.ride?.updatedAt === updatedAt) return;
+    this.paces.set(keyOf(queued), { milestone: pace.milestone, ride: { at: now, updatedAt } });
+  }
+
+  written(queued: Version): void {
+    const milestone = milestoneOf(queued.entry);
+    if (milestone === null) this.paces.delete(keyOf(queued));
+    else this.paces.set(keyOf(queued), { milestone });
+  }
+}
