@@ -24,7 +24,7 @@ function audibleSamples({ outside, endedTs }: Episode, { live, now }: Hearing): 
   return outside.filter((sample) => live.has(sample.seq) || isGoingOn(sample));
 }
 
-const overlaps = (event: AlertEvent, episode: Episode) =>
+export const overlaps = (event: AlertEvent, episode: Episode) =>
   event.metric === episode.metric &&
   event.side === episode.side &&
   (event.startAt === episode.openedTs * SECOND ||

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND, type Span } from '../days';
 import { STAGES, type Sample } from '../samples';
-import { NO_STAGE, sleepScore, STAGE_LETTERS, stageMinutes, type StageMinutes } from './stages';
+import { NO_STAGE, sleepScore, STAGE_LETTERS, countStages, type StageMinutes } from './stages';
 
 const CLOSING_MINUTES = 15;
 const SHORTEST_MINUTES = 20;
@@ -57,7 +57,7 @@ export function traceSleeps(samples: Sample[], now: number): SleepSession[] {
     const ongoing = index === traces.length - 1 && isOpenAt(trace, now);
     if (!ongoing && length < SHORTEST_MINUTES) return [];
     const stages = trace.letters.slice(0, length).join('');
-    const minutes = stageMinutes(stages);
+    const minutes = countStages(stages);
     return [
       { startAt, endAt: startAt + length * MINUTE, ongoing, stages, score: sleepScore(minutes), ...minutes },
     ];

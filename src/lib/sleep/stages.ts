@@ -12,7 +12,7 @@ export interface StageSpan extends Span {
   stage: Stage;
 }
 
-export function stageMinutes(stages: string): StageMinutes {
+export function countStages(stages: string): StageMinutes {
   const count = (stage: Stage) => stages.split(STAGE_LETTERS.charAt(STAGES.indexOf(stage))).length - 1;
   return { awakeMin: count('awake'), lightMin: count('light'), deepMin: count('deep'), remMin: count('rem') };
 }

@@ -1,1 +1,4 @@
-export const insights = {};
+export const insights = {
+  title: 'Insights',
+  kinds: { sleeping: 'Sleeping', feeding: 'Feeding', playing: 'Playing', untracked: 'Not tracked' },
+};

@@ -50,6 +50,7 @@ export const bottleSpells = sqliteTable(
   'bottle_spells',
   {
     sensorKey: integer().notNull(),
+    isSession: integer({ mode: 'boolean' }).notNull(),
     firstTs: integer().notNull(),
     lastTs: integer().notNull(),
     /** The feed made from it. If that record is gone, a member deleted it. */
@@ -57,7 +58,10 @@ export const bottleSpells = sqliteTable(
     /** Its packed points, less those that a finished feed's flow record holds. */
     loose: text().notNull(),
   },
-  (spell) => [index('bottle_spells_by_time').on(spell.sensorKey, spell.lastTs)],
+  (spell) => [
+    index('bottle_spells_by_time').on(spell.sensorKey, spell.lastTs),
+    index('bottle_spells_by_feed').on(spell.feedId),
+  ],
 );
 
 /** The limits that this phone has known, so that a late reading is judged by those of its own time. */

@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+import { SECOND } from '@/lib/days';
+import { mergeFlows, packFlow, unpackFlow, type FlowPoint } from '@/lib/feeding';
+import type { Feed, Flow } from '@/lib/records';
+import { findRecord, removeRecord, saveRecord, type Db, type Tx } from '../store';
+import { bottleSpells } from '../store/tables/samples';
+
+export interface DeletedFeed {
+  feed: Feed | null;
+  flow: Flow | null;
+}
+
+async function readAllPoints(db: Db, feedId: string): Promise<FlowPoint[]> {
+  const flow = await findRecord(db, 'flow', feedId);
+  const [spell] = await db.select().from(bottleSpells).where(eq(bottleSpells.feedId, feedId));
+  return mergeFlows([flow?.packed, spell?.loose].map((packed) => (packed ? unpackFlow(packed) : [])));
+}
+
+/** A bottle feed second by second. While it is going on, only the phone that hears the bottle has this. */
+export const readFlow = async (db: Db, { id, endAt }: Pick<Feed, 'id' | 'endAt'>) =>
+  (await readAllPoints(db, id)).filter((point) => point.ts * SECOND <= endAt);
+
+/** Deletes a feed of either source. This phone keeps a bottle's packets, to know the session if more of it comes. */
+export async function deleteFeed(tx: Tx, { id }: Pick<Feed, 'id'>): Promise<DeletedFeed> {
+  const loose = packFlow(await readAllPoints(tx.db, id));
+  await tx.db.update(bottleSpells).set({ loose }).where(eq(bottleSpells.feedId, id));
+  return { feed: await removeRecord(tx, 'feed', id), flow: await removeRecord(tx, 'flow', id) };
+}
+
+export async function restoreFeed(tx: Tx, { feed, flow }: DeletedFeed): Promise<void> {
+  if (feed) await saveRecord(tx, 'feed', feed);
+  if (flow) await saveRecord(tx, 'flow', flow);
+}

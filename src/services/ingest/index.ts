@@ -1,0 +1,6 @@
+export { readActivity } from './activity';
+export { deleteFeed, readFlow, restoreFeed, type DeletedFeed } from './feedRecords';
+export { ingestPackets, settle, type Ingested } from './packets';
+export { placeSamples } from './pulled';
+export { backfillFrom } from './runs';
+export { readSampleBlock, readSamples, sampleBlockId } from './samples';
