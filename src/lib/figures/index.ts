@@ -1,5 +1,12 @@
+export * from './coverage';
+export * from './episodes';
 export * from './feeding';
+export * from './frame';
 export * from './growth';
+export * from './night';
+export * from './positions';
+export * from './readings';
 export * from './sleep';
+export { keyFigure, valuesOf } from './trend';
 export * from './types';
 export * from './vitals';

@@ -1,18 +1,17 @@
 import type { Day, Span } from '../days';
-import type { Sleep } from '../records';
 import type { Stage } from '../samples';
-import type { Coverage, Extremes, Trend } from './types';
-
-/** What the figures need of a sleep session. */
-export type SleepRow = Pick<Sleep, 'startAt' | 'endAt' | 'score' | 'stages' | `${Stage}Min`>;
-
-export type StageMinutes = Record<Stage, number>;
+import type { StageSummary } from '../summaries';
+import { coverageOf, isFullDay, spansOfRuns } from './coverage';
+import { minutesOf, spanOfDays } from './frame';
+import { cutSleep, latestNight, stageTotals, type Night, type SleepRow } from './night';
+import { extremesOf, isUnfinished, ratioOf, totalOf, trendOf } from './trend';
+import type { Coverage, DaySpan, Extremes, Frame, Trend } from './types';
 
 export interface SleepStats {
   /** Minutes inside sessions, and sessions begun. */
   totals: { minutes: number; sessions: number };
   minutesPerDay: number;
-  stagesPerDay: StageMinutes;
+  stagesPerDay: Record<Stage, number>;
   sessionsPerDay: number;
   /** The least and the most sleep in a day. */
   dayMinutes: Extremes;
@@ -31,19 +30,105 @@ export interface SleepDay {
   sessions: number;
 }
 
-export interface Night extends Span {
-  stages: StageMinutes;
-  /** Cut to the range. */
-  sleeps: SleepRow[];
-}
-
 export interface SleepFigures extends Trend<SleepStats> {
   /** The sessions that reach into the range, also one begun the evening before. */
   sessions: number;
+  /** The days that have data, oldest first. */
   byDay: SleepDay[];
   /** Of the minutes that have a sleep stage. */
   coverage: Coverage;
   latestNight: Night | null;
-  /** The sessions of the diary's days. They may cross midnight. */
-  diary: Span[];
+  /** The sessions of the diary's days, cut to the range. They may cross midnight. */
+  diary: SleepRow[];
+}
+
+const emptyDay = ({ day }: DaySpan) => ({
+  date: day,
+  partial: false,
+  minutes: 0,
+  sessions: 0,
+  awakeMin: 0,
+  lightMin: 0,
+  deepMin: 0,
+  remMin: 0,
+  longest: 0,
+  score: 0,
+  spans: [] as Span[],
+});
+
+type DaySums = ReturnType<typeof emptyDay>;
+
+/** A session's minutes are split at midnight. Its count, length and score go to the day on which it began. */
+function sumDays(days: DaySpan[], sleeps: SleepRow[]): DaySums[] {
+  const sums = days.map(emptyDay);
+  let first = 0;
+  // Where two sensors' sessions overlap, each minute still counts once.
+  let counted = -Infinity;
+  for (const sleep of sleeps) {
+    while (first < days.length && days[first]!.endAt <= sleep.startAt) first += 1;
+    for (let index = first; index < days.length && days[index]!.startAt < sleep.endAt; index += 1) {
+      const day = days[index]!;
+      const sum = sums[index]!;
+      const part = cutSleep(sleep, { startAt: Math.max(day.startAt, counted), endAt: day.endAt });
+      sum.minutes += minutesOf(part);
+      sum.awakeMin += part.awakeMin;
+      sum.lightMin += part.lightMin;
+      sum.deepMin += part.deepMin;
+      sum.remMin += part.remMin;
+      sum.spans.push(sleep);
+      if (sleep.startAt < day.startAt) continue;
+      sum.sessions += 1;
+      sum.score += sleep.score;
+      sum.longest = Math.max(sum.longest, minutesOf(sleep));
+    }
+    counted = Math.max(counted, sleep.endAt);
+  }
+  return sums;
+}
+
+function statsOf(all: DaySums[], averaged: DaySums[]): SleepStats {
+  const totals = { minutes: totalOf(all, 'minutes'), sessions: totalOf(all, 'sessions') };
+  const withStarts = averaged.filter((day) => day.sessions > 0);
+  return {
+    totals,
+    minutesPerDay: totalOf(averaged, 'minutes') / averaged.length,
+    stagesPerDay: stageTotals(averaged, averaged.length),
+    sessionsPerDay: totalOf(averaged, 'sessions') / averaged.length,
+    dayMinutes: extremesOf(all, 'minutes'),
+    longestPerDay: withStarts.length > 0 ? totalOf(withStarts, 'longest') / withStarts.length : null,
+    longest: totals.sessions > 0 ? extremesOf(all, 'longest').max : null,
+    score: ratioOf(all, 'score', 'sessions'),
+  };
+}
+
+/** Takes the sessions that reach into the range, in order of their start, and each day's staged minutes. */
+export function sleepFigures(
+  frame: Frame,
+  sleeps: SleepRow[],
+  summaries: (StageSummary | null)[],
+): SleepFigures {
+  const sums = sumDays(frame.days, sleeps);
+  // A session was tracked even if this phone does not hold its samples.
+  const tracked = frame.days.map((day, index) =>
+    spansOfRuns(day, summaries[index]?.staged)
+      .concat(sums[index]!.spans)
+      .sort((a, b) => a.startAt - b.startAt),
+  );
+  const coverage = coverageOf(frame, tracked);
+  const days = frame.days.map((day, index) => {
+    const sum = sums[index]!;
+    sum.partial = isUnfinished(frame, day) || !isFullDay(day, coverage.dayMinutes[index]!);
+    return sum.spans.length > 0 ? sum : null;
+  });
+  const diaryStart = spanOfDays(frame.diary).startAt;
+  return {
+    ...trendOf(frame, days, statsOf),
+    sessions: sleeps.length,
+    byDay: days
+      .filter((day) => day !== null)
+      .map(({ date, partial, minutes, sessions }) => ({ date, partial, minutes, sessions })),
+    coverage,
+    latestNight: latestNight(frame, sleeps),
+    diary: sleeps.filter((sleep) => sleep.endAt > diaryStart).map((sleep) => cutSleep(sleep, frame.whole)),
+  };
 }

@@ -66,6 +66,8 @@ export interface Coverage {
   minutes: number;
   /** From 0 to 1. */
   share: number;
+  /** The minutes of each of the frame's days. */
+  dayMinutes: number[];
   /** Days that are at least 80% tracked. */
   fullDays: number;
   /** A share for each period of the frame's series; null before birth and in the future. */

@@ -1,61 +1,67 @@
-import type { Span } from '../days';
-import type { Position, Vital } from '../samples';
-import type { Coverage, Extremes, Trend } from './types';
-
-type Limit = { enabled: boolean; low: number | null; high: number | null };
-
-export interface VitalStats extends Extremes {
-  readings: number;
-  /** Over every reading, part days included: it rests on `daysWithData`. */
-  mean: number;
-}
+import type { Limits } from '../alerts';
+import type { Vital } from '../samples';
+import type { VitalSummary } from '../summaries';
+import { coverageOf, spansOfRuns } from './coverage';
+import type { Episode, EpisodeChart } from './episodes';
+import { minutesOf } from './frame';
+import { positionSplits, type PositionSplits } from './positions';
+import { limitShares, typicalDay, vitalTrend, type LimitShares, type VitalStats } from './readings';
+import type { Coverage, Frame, Trend } from './types';
 
 export interface VitalTrend extends Trend<VitalStats> {
   /** For each of the 24 hours on the clock. */
   typicalDay: (VitalStats | null)[];
   /** Shares of the readings, against today's limits. A reading on a limit is inside. */
-  shares: { below: number; inside: number; above: number } | null;
+  shares: LimitShares | null;
   /** The share of the lived range that has this reading. */
   tracked: number;
 }
 
-export interface PositionSplit {
-  readings: number;
-  shares: Record<Position, number>;
-}
-
-export interface Episode {
-  /** From 1, oldest first: the number in its marker. */
-  number: number;
-  metric: Vital | 'position';
-  side: 'low' | 'high' | 'prone';
-  startAt: number;
-  /** Null while it is open. */
-  endedAt: number | null;
-  /** From opening until it ended, or until now. */
-  minutes: number;
-  /** Null for the prone position. */
-  extreme: number | null;
-  limit: number | null;
-  /** It was over before its readings reached a phone. */
-  missed: boolean;
-  acknowledged: { name: string | null; at: number } | null;
-}
-
-export interface EpisodeChart extends Span {
-  episode: Episode & { metric: Vital; limit: number };
-  /** The episode's readings, with a quarter of an hour on either side. */
-  points: { at: number; value: number }[];
-}
-
 export interface VitalsFigures extends Record<Vital, VitalTrend> {
-  limits: Record<Vital | 'position', Limit>;
+  limits: Limits;
   /** Of the minutes that have any vital or a position. */
   coverage: Coverage;
   /** Night is 20:00 to 06:00 on the clock, so the split tells nothing about sleep. */
-  positions: Record<'night' | 'day' | 'all', PositionSplit | null>;
+  positions: PositionSplits;
   /** Every episode that opened in the range. */
   alerts: Episode[];
   /** The two longest episodes that have readings to draw. */
   episodeCharts: EpisodeChart[];
+}
+
+export const vitalCoverage = (frame: Frame, summaries: (Pick<VitalSummary, 'tracked'> | null)[]): Coverage =>
+  coverageOf(
+    frame,
+    frame.days.map((day, index) => spansOfRuns(day, summaries[index]?.tracked)),
+  );
+
+/** All the vitals figures that come from day summaries. */
+export function summaryFigures(
+  frame: Frame,
+  summaries: (VitalSummary | null)[],
+  limits: Limits,
+): Omit<VitalsFigures, 'alerts' | 'episodeCharts'> {
+  const coverage = vitalCoverage(frame, summaries);
+
+  function figuresOf(vital: Vital): VitalTrend {
+    const days = summaries.map((summary) => summary?.[vital]);
+    const trend = vitalTrend(frame, vital, days);
+    const readings = trend.whole.stats?.readings;
+    return {
+      ...trend,
+      typicalDay: typicalDay(frame, vital, days),
+      shares: limitShares(vital, days, limits[vital]),
+      // One reading stands for one minute, unless two sensors read the same one.
+      tracked: readings ? Math.min(coverage.share, readings / minutesOf(frame.lived)) : 0,
+    };
+  }
+
+  return {
+    heartRate: figuresOf('heartRate'),
+    skinTemp: figuresOf('skinTemp'),
+    spo2: figuresOf('spo2'),
+    limits,
+    coverage,
+    positions: positionSplits(summaries),
+  };
 }

@@ -8,4 +8,4 @@ export const figures = {
     noSection: 'Check at least one section to make a report.',
     longQuestion: 'The question can have at most {{max}} characters.',
   },
-} as const;
+};

@@ -1,0 +1,78 @@
+import { MINUTE, type Span } from '../days';
+import type { Sleep } from '../records';
+import type { Stage } from '../samples';
+import { countStages, type StageMinutes } from '../sleep';
+import { NIGHT_HOURS } from '../summaries';
+import { minutesOf, overlapOf, overlaps } from './frame';
+import { totalOf } from './trend';
+import type { Frame } from './types';
+
+/** What the figures need of a sleep session. */
+export const SLEEP_FIELDS = [
+  'startAt',
+  'endAt',
+  'score',
+  'stages',
+  'awakeMin',
+  'lightMin',
+  'deepMin',
+  'remMin',
+] as const;
+export type SleepRow = Pick<Sleep, (typeof SLEEP_FIELDS)[number]>;
+
+export interface Night extends Span {
+  stages: Record<Stage, number>;
+  /** Cut to the range. */
+  sleeps: SleepRow[];
+}
+
+export const stageTotals = (rows: StageMinutes[], over = 1): Record<Stage, number> => ({
+  awake: totalOf(rows, 'awakeMin') / over,
+  light: totalOf(rows, 'lightMin') / over,
+  deep: totalOf(rows, 'deepMin') / over,
+  rem: totalOf(rows, 'remMin') / over,
+});
+
+/** The part of a sleep inside a span. Without a hypnogram, its stages are shared out in proportion. */
+export function cutSleep(sleep: SleepRow, span: Span): SleepRow {
+  if (sleep.startAt >= span.startAt && sleep.endAt <= span.endAt) return sleep;
+  const part = overlapOf(sleep, span);
+  if (sleep.stages !== null) {
+    const minuteAt = (instant: number) => Math.round((instant - sleep.startAt) / MINUTE);
+    const stages = sleep.stages.slice(minuteAt(part.startAt), minuteAt(part.endAt));
+    return { ...part, ...countStages(stages), stages, score: sleep.score };
+  }
+  const share = minutesOf(part) / minutesOf(sleep) || 0;
+  return {
+    ...sleep,
+    ...part,
+    awakeMin: sleep.awakeMin * share,
+    lightMin: sleep.lightMin * share,
+    deepMin: sleep.deepMin * share,
+    remMin: sleep.remMin * share,
+  };
+}
+
+/** The night that has this midnight in it. */
+function nightAround(midnight: number): Span {
+  const startAt = new Date(midnight - 1).setHours(NIGHT_HOURS.from, 0, 0, 0);
+  return { startAt, endAt: new Date(midnight).setHours(NIGHT_HOURS.until) };
+}
+
+/** The last night with sleep whose morning is in the range; failing that, the range's last evening. */
+export function latestNight(frame: Frame, sleeps: SleepRow[]): Night | null {
+  const last = sleeps.at(-1);
+  if (!last) return null;
+  const midnights = [...frame.days.map((day) => day.startAt).reverse(), frame.whole.endAt];
+  for (const midnight of midnights) {
+    const night = nightAround(midnight);
+    if (night.startAt >= last.endAt) continue;
+    const found = sleeps
+      .filter((sleep) => overlaps(sleep, night))
+      .map((sleep) => cutSleep(sleep, frame.whole));
+    if (!found[0]) continue;
+    const endAt = Math.max(...found.map((sleep) => sleep.endAt));
+    return { startAt: found[0].startAt, endAt, stages: stageTotals(found), sleeps: found };
+  }
+  return null;
+}

@@ -1,0 +1,4 @@
+export * from './contents';
+export * from './growth';
+export * from './sessions';
+export * from './vitals';

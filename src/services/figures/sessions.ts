@@ -1,0 +1,34 @@
+import { and, eq, gt, gte, lt } from 'drizzle-orm';
+import type { Span } from '@/lib/days';
+import {
+  FEED_FIELDS,
+  feedingFigures,
+  SLEEP_FIELDS,
+  sleepFigures,
+  type FeedingFigures,
+  type Frame,
+  type SleepFigures,
+} from '@/lib/figures';
+import { feeds, sleeps } from '@/lib/records';
+import type { Db } from '../store';
+import { selectRows } from '../store/selectRows';
+import { stageDays } from '../store/tables/summaries';
+import { readSummaries } from '../summaries';
+
+const feedsBegunIn = (babyId: string, { startAt, endAt }: Span) =>
+  and(eq(feeds.babyId, babyId), gte(feeds.startAt, startAt), lt(feeds.startAt, endAt));
+
+const sleepsReaching = (babyId: string, { startAt, endAt }: Span) =>
+  and(eq(sleeps.babyId, babyId), gt(sleeps.endAt, startAt), lt(sleeps.startAt, endAt));
+
+export async function readFeedingFigures(db: Db, babyId: string, frame: Frame): Promise<FeedingFigures> {
+  return feedingFigures(frame, await selectRows(db, feeds, FEED_FIELDS, feedsBegunIn(babyId, frame.whole)));
+}
+
+export async function readSleepFigures(db: Db, babyId: string, frame: Frame): Promise<SleepFigures> {
+  return sleepFigures(
+    frame,
+    await selectRows(db, sleeps, SLEEP_FIELDS, sleepsReaching(babyId, frame.whole)),
+    await readSummaries(db, stageDays, ['staged'], babyId, frame.days),
+  );
+}

@@ -1,0 +1,2 @@
+export { readSummaries } from './read';
+export { recutSummaries, summarizeSamples } from './update';
