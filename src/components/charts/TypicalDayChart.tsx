@@ -13,12 +13,14 @@ interface TypicalDayChartProps {
   hours: readonly Spread[];
   quantity: Quantity;
   limits?: Limits;
+  /** It stands to the right of a chart of the same readings and height, and repeats none of its labels. */
+  sharesAxis?: boolean;
 }
 
-/** Stands to the right of a chart of the same readings and height, whose axis it shares. */
-export function TypicalDayChart({ hours, quantity, limits }: TypicalDayChartProps) {
+/** A vital's lowest, mean and highest reading for each hour on the clock. */
+export function TypicalDayChart({ hours, quantity, limits, sharesAxis }: TypicalDayChartProps) {
   const canvas = useCanvas();
-  const plot = plotOf(canvas, { left: 1.6, right: 5.6 });
+  const plot = plotOf(canvas, { left: sharesAxis ? 1.6 : undefined, right: 5.6 });
   const columns = columnsOf(plot, hours.length);
   const { y, ticks } = vitalScale(
     canvas,
@@ -37,7 +39,7 @@ export function TypicalDayChart({ hours, quantity, limits }: TypicalDayChartProp
   );
   return (
     <>
-      <SideAxis plot={plot} ticks={ticks} bare />
+      <SideAxis plot={plot} ticks={ticks} bare={sharesAxis} />
       <Hatching boxes={columns.gaps(means)} />
       <BottomAxis plot={plot} ticks={hourScale(canvas, plot).ticks} />
       <Shape d={band} fill="band" stroke="band" weight={2} />

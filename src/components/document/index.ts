@@ -1,0 +1,2 @@
+export { composeReport, type ComposedReport, type ReportOrder } from './composeReport';
+export { pageHtml } from './pageHtml';

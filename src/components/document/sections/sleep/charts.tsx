@@ -1,0 +1,55 @@
+import type { Night, SleepFigures } from '@/lib/figures';
+import type { Stage } from '@/lib/samples';
+import { t } from '@/locales';
+import { BarChart } from '../../../charts/BarChart';
+import { Hypnogram, stageLook } from '../../../charts/Hypnogram';
+import { chartBlock } from '../../parts/blocks';
+import type { LegendKey } from '../../parts/Legend';
+import type { Brief } from '../../section';
+import { barKeys } from '../trends';
+
+export const DEEPEST_FIRST: Stage[] = ['deep', 'light', 'rem', 'awake'];
+
+export const stagesIn = (minutes: Record<Stage, number>) =>
+  DEEPEST_FIRST.filter((stage) => minutes[stage] > 0);
+
+const stageKey = (stage: Stage): LegendKey => ({ ...stageLook(stage), mark: 'box' });
+
+export function stageBars(brief: Brief, { series }: SleepFigures) {
+  const { grain } = brief.frame;
+  const stages = DEEPEST_FIRST.filter((stage) => series.some(({ stats }) => stats?.stagesPerDay[stage]));
+  const periods = series.map(({ from, to, partial, stats }) => ({
+    from,
+    to,
+    part: partial,
+    values: stats && stages.map((stage) => stats.stagesPerDay[stage]),
+    extremes: grain === 'day' ? undefined : stats?.dayMinutes,
+  }));
+  return chartBlock(
+    {
+      title: t('document.sleep.chart'),
+      note: t(`document.barUnit.${grain}`, { unit: t('document.hours') }),
+      legend: [...stages.map(stageKey), ...barKeys(brief, periods, 'text')],
+    },
+    [110, 300],
+    <BarChart periods={periods} series={stages.map(stageLook)} quantity="duration" />,
+  );
+}
+
+export function nightBlock({ format }: Brief, { startAt, endAt, stages, sleeps }: Night) {
+  const staged = sleeps.some((sleep) => sleep.stages);
+  return chartBlock(
+    {
+      title: t('document.sleep.night'),
+      note: `${format.range(startAt, endAt - 1, { year: false })}, ${format.timeRange(startAt, endAt)}`,
+      legend: staged
+        ? stagesIn(stages).map((stage) => ({
+            ...stageKey(stage),
+            value: format.value('duration', stages[stage]),
+          }))
+        : [],
+    },
+    staged ? [96, 200] : [62, 76],
+    <Hypnogram sleeps={sleeps} captioned />,
+  );
+}
