@@ -5,7 +5,7 @@ export { Touchable } from './controls/Touchable';
 export { Hint, WellnessLine } from './display/Footnotes';
 export { HeroNumber, Stat } from './display/HeroNumber';
 export { Icon, TintedIcon, type IconName } from './display/Icon';
-export { ProgressBar, Spinner, Swatch } from './display/Indicators';
+export { LegendRow, ProgressBar, Spinner, Swatch } from './display/Indicators';
 export { Mark } from './display/Mark';
 export { Text } from './display/Text';
 export { Banner, FormError } from './feedback/Banner';

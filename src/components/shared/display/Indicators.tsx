@@ -2,12 +2,31 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { t } from '@/locales';
 import { radius, type ColorName, type Tone } from '@/theme';
+import { Row } from '../layout/Stacks';
 import { useTheme } from '../useTheme';
+import { Text } from './Text';
+
+interface SwatchProps {
+  color: ColorName;
+  outline?: ColorName;
+}
 
 /** A legend's colour key. */
-export function Swatch({ color, outline = color }: { color: ColorName; outline?: ColorName }) {
+export function Swatch({ color, outline = color }: SwatchProps) {
   const { colors } = useTheme();
   return <View style={[styles.swatch, { backgroundColor: colors[color], borderColor: colors[outline] }]} />;
+}
+
+export function LegendRow({ label, value, ...swatch }: SwatchProps & { label: string; value: string }) {
+  return (
+    <Row gap={8}>
+      <Swatch {...swatch} />
+      <Row grow spread wrap gap={0}>
+        <Text color="secondary">{label}</Text>
+        <Text variant="strong">{value}</Text>
+      </Row>
+    </Row>
+  );
 }
 
 interface ProgressBarProps {
