@@ -1,5 +1,5 @@
-import { greatest, least, max } from 'd3-array';
-import { shiftFor, type ClockEvidence } from './clock';
+import { greatest, least, max, sort } from 'd3-array';
+import { hasLostTheTime, shiftFor, type ClockEvidence } from './clock';
 import { byTime, type Packet } from './decode';
 import { addStretch, BASE_STEP, byRunOrder, holds, isOnBeat, stretchesOf, type Run } from './runs';
 
@@ -40,7 +40,13 @@ export function admit<P extends Packet>(
   let newest = greatest(runs, byRunOrder);
   let gap = false;
 
-  for (const stretch of stretchesOf(withoutRepeats(packets, known, period), known, period)) {
+  const stretches = stretchesOf(withoutRepeats(packets, known, period), known, period);
+  // Those from a clock that had lost the time go last, since only their neighbours can place them.
+  for (const stretch of sort(
+    stretches,
+    ({ first }) => hasLostTheTime(first),
+    ({ first }) => first.ts,
+  )) {
     const { first, last } = stretch;
     const seqsAway = (run: Run) => Math.max(run.firstSeq - last.seq, first.seq - run.lastSeq);
     const sameBeat = greatest(

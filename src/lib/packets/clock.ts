@@ -10,6 +10,8 @@ const AHEAD_SECONDS = 10;
 /** A clock that has lost power counts from 1970 or 2000. */
 const EARLIEST_STAMP = Date.UTC(2010, 0) / 1000;
 
+export const hasLostTheTime = ({ ts }: Packet) => ts < EARLIEST_STAMP;
+
 export const showsWrongClock = ({ ts, heardAt }: Packet) =>
   heardAt !== undefined && Math.abs(ts - secondOf(heardAt)) > WRONG_CLOCK_SECONDS;
 
