@@ -1,6 +1,7 @@
 import { openDatabase } from '@adapters/database';
 import type { QueryClient } from '@tanstack/react-query';
 import { noteAccount } from '@/services/auth/phoneAccounts';
+import { systemClock } from '@/services/clock';
 import { files } from '@/services/files/files';
 import { accountFolder } from '@/services/files/paths';
 import { openStore, type Store } from '@/services/store';
@@ -17,7 +18,7 @@ const opened = new Map<string, Promise<AccountData>>();
 
 async function open(userId: string): Promise<AccountData> {
   await noteAccount(userId);
-  const store = await openStore(await openDatabase(userId), { userId, clock: () => Date.now() });
+  const store = await openStore(await openDatabase(userId), { userId, clock: systemClock.now });
   return { store, client: createStoreClient(store) };
 }
 

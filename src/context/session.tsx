@@ -1,3 +1,4 @@
+import { signOut } from 'firebase/auth';
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import type { NewAccount } from '@/lib/accountForms';
 import { watchIdentity, type Identity } from '@/services/auth/identity';
@@ -13,6 +14,8 @@ interface Session {
   /** The account has just been made on this phone, so the server has nothing of it to wait for. */
   isNewAccount: boolean;
   signUp(account: NewAccount): Promise<void>;
+  /** The account's data, with any unsynced edits, stays on the phone for its return. */
+  signOut(): Promise<void>;
 }
 
 export const SessionContext = createContext<Session | null>(null);
@@ -43,6 +46,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
         const id = await createAccount(cloud.auth, account);
         setNewcomer({ id, email: account.email, displayName: account.displayName });
       },
+      signOut: () => signOut(cloud.auth),
     };
   }, [cloud, identity, newcomer]);
 

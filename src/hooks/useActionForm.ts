@@ -1,0 +1,20 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { failureMessage } from '@/lib/failure';
+
+/** A form that hands its checked values to `action`. If that fails, `failure` says why and the values stay. */
+export function useActionForm<Typed extends FieldValues, Checked>(
+  shape: z.ZodType<Checked, Typed>,
+  defaultValues: DefaultValues<NoInfer<Typed>>,
+  action: (values: Checked) => Promise<unknown>,
+) {
+  const form = useForm<Typed, unknown, Checked>({ resolver: zodResolver(shape), defaultValues });
+  const { isSubmitting: busy, isDirty: dirty, errors } = form.formState;
+  const fail = (error: unknown) => form.setError('root', { message: failureMessage(error) });
+  const run = form.handleSubmit((values) => action(values).catch(fail));
+  const submit = () => {
+    if (!busy) void run();
+  };
+  return { ...form, busy, dirty, failure: errors.root?.message, fail, submit };
+}

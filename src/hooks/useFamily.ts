@@ -1,0 +1,35 @@
+import { useStore } from '@/context/account';
+import { useCloud } from '@/context/cloud';
+import { callServer } from '@/services/cloud/callServer';
+import { readBabies } from '@/services/family/babies';
+import { readFamily } from '@/services/family/members';
+import { files } from '@/services/files/files';
+import { eraseEntry } from '@/services/store';
+import { forgetBaby } from '@/services/sync/forget';
+import type { Membership } from '@/lib/records';
+import { useStoreQuery } from './useStoreQuery';
+
+export const useBabies = () => useStoreQuery(['family', 'babies'], readBabies);
+
+export const useFamily = (babyId: string) =>
+  useStoreQuery(['family', 'members', babyId], (db) => readFamily(db, babyId));
+
+/** Changes that only the server can make. The phone follows at once, without waiting for sync. */
+export function useFamilyActions() {
+  const cloud = useCloud();
+  const store = useStore();
+  return {
+    async removeMember({ id, babyId, userId }: Membership) {
+      await callServer(cloud, 'removeMember', { babyId, userId });
+      await store.write((tx) => eraseEntry(tx, 'membership', id));
+    },
+    async leave(babyId: string) {
+      await callServer(cloud, 'removeMember', { babyId, userId: store.userId });
+      await forgetBaby(store, files, babyId);
+    },
+    async deleteBaby(babyId: string) {
+      await callServer(cloud, 'deleteBaby', { babyId });
+      await forgetBaby(store, files, babyId);
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { and, eq, lt, or } from 'drizzle-orm';
+import { z } from 'zod';
+import type { BabyDetails, NewBaby } from '@/lib/babyForm';
+import { hasMeasures } from '@/lib/growth/form';
+import { babies, measurements, type Baby } from '@/lib/records';
+import { Refusal } from '@/lib/refusal';
+import { t } from '@/locales';
+import { preference, saveRecord, type Db, type Tx } from '../store';
+
+const shownBaby = preference('shownBaby', z.string());
+
+export const showBaby = (tx: Tx, babyId: string) => shownBaby.write(tx, babyId);
+
+export const readBabies = async (db: Db): Promise<Baby[]> =>
+  db.select().from(babies).orderBy(babies.createdAt, babies.id);
+
+/** The baby last chosen on this phone, or the first if that one has gone. */
+export async function readShownBaby(db: Db): Promise<Baby | null> {
+  const all = await readBabies(db);
+  const shownId = await shownBaby.read(db);
+  return all.find(({ id }) => id === shownId) ?? all[0] ?? null;
+}
+
+export async function addBaby(tx: Tx, id: string, { details, atBirth }: NewBaby): Promise<void> {
+  await saveRecord(tx, 'baby', { ...details, id, babyId: id, createdAt: tx.now });
+  if (hasMeasures(atBirth)) {
+    await saveRecord(tx, 'measurement', {
+      ...atBirth,
+      id: `${id}-birth`,
+      babyId: id,
+      date: details.birthDate,
+    });
+  }
+  await showBaby(tx, id);
+}
+
+/** When the birth date is corrected, what the parent measured at birth moves with it. */
+export async function editBaby(tx: Tx, baby: Baby, details: BabyDetails): Promise<void> {
+  const { date, babyId } = measurements;
+  const affected = await tx.db
+    .select()
+    .from(measurements)
+    .where(and(eq(babyId, baby.id), or(eq(date, baby.birthDate), lt(date, details.birthDate))));
+  for (const measurement of details.birthDate === baby.birthDate ? [] : affected) {
+    if (measurement.date === baby.birthDate && measurement.ownerId === tx.userId) {
+      await saveRecord(tx, 'measurement', { ...measurement, date: details.birthDate });
+    } else if (measurement.date < details.birthDate) {
+      throw new Refusal(t('account.baby.birthAfterEntries'));
+    }
+  }
+  await saveRecord(tx, 'baby', { ...baby, ...details });
+}
