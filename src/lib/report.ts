@@ -9,7 +9,7 @@ const MAX_YEARS = 5;
 /** All that a report is made from, so a past Report can be made again. */
 export type ReportChoice = Pick<Report, 'from' | 'to' | 'sections' | 'earlierGrowth' | 'question'>;
 
-const earliestStart = (to: Day): Day => shiftDay(dayOf(subYears(parseISO(to), MAX_YEARS)), 1);
+const earliestStart = (to: Day): Day => dayOf(subYears(parseISO(to), MAX_YEARS));
 
 /** Checks a choice, trims its question and puts its sections in the order of their pages. */
 export const reportChoiceSchema = (today: Day) =>

@@ -15,10 +15,10 @@ import { selectRows } from '../store/selectRows';
 import { stageDays } from '../store/tables/summaries';
 import { readSummaries } from '../summaries';
 
-const feedsBegunIn = (babyId: string, { startAt, endAt }: Span) =>
+export const feedsBegunIn = (babyId: string, { startAt, endAt }: Span) =>
   and(eq(feeds.babyId, babyId), gte(feeds.startAt, startAt), lt(feeds.startAt, endAt));
 
-const sleepsReaching = (babyId: string, { startAt, endAt }: Span) =>
+export const sleepsReaching = (babyId: string, { startAt, endAt }: Span) =>
   and(eq(sleeps.babyId, babyId), gt(sleeps.endAt, startAt), lt(sleeps.startAt, endAt));
 
 export async function readFeedingFigures(db: Db, babyId: string, frame: Frame): Promise<FeedingFigures> {

@@ -1,0 +1,54 @@
+import { dayOf, daysBetween, daySpan, type Span } from '@/lib/days';
+import { scoreFeed } from '@/lib/feeding';
+import type { Baby } from '@/lib/records';
+import { sleepScore } from '@/lib/sleep';
+import { saveRecord, type Tx } from '@/services/store';
+import { instantOf, type LineOf } from './lines';
+
+export type EntryLine = LineOf<'feed' | 'sleep' | 'measurement'>;
+
+export const spanOfEntry = (line: EntryLine): Span =>
+  line.type === 'measurement'
+    ? daySpan(line.date)
+    : { startAt: instantOf(line.startAt), endAt: instantOf(line.endAt) };
+
+function feedFields(line: LineOf<'feed'>, { startAt, endAt }: Span, { birthDate }: Baby) {
+  const measured: Partial<LineOf<'feed'>> = line.source === 'bottle' ? line : {};
+  const {
+    initialMl = null,
+    suckedMl = null,
+    avgFlowMlMin = null,
+    peakFlowMlMin = null,
+    liquidTempC = null,
+  } = measured;
+  const ageDays = daysBetween(birthDate, dayOf(startAt));
+  const score =
+    measured.score ??
+    scoreFeed({ suckedMl, avgFlowMlMin, durationMs: endAt - startAt, ageDays })?.score ??
+    null;
+  return { source: line.source, initialMl, suckedMl, avgFlowMlMin, peakFlowMlMin, liquidTempC, score };
+}
+
+/** Saves a line that is a finished record. `number` tells it from others of the same moment. */
+export async function saveEntry(tx: Tx, baby: Baby, line: EntryLine, number: number): Promise<void> {
+  const span = spanOfEntry(line);
+  const key = { id: `${baby.id}-${line.type}-${span.startAt}-${number}`, babyId: baby.id };
+  const session = { ...key, ...span, sensorId: null, ongoing: false };
+  if (line.type === 'feed') {
+    await saveRecord(tx, 'feed', { ...session, ...feedFields(line, span, baby) });
+  } else if (line.type === 'sleep') {
+    const { awakeMin, lightMin, deepMin, remMin } = line;
+    await saveRecord(tx, 'sleep', {
+      ...session,
+      awakeMin,
+      lightMin,
+      deepMin,
+      remMin,
+      score: sleepScore(line),
+      stages: null,
+    });
+  } else {
+    const { date, weightKg = null, heightCm = null, headCm = null } = line;
+    await saveRecord(tx, 'measurement', { ...key, date, weightKg, heightCm, headCm });
+  }
+}
