@@ -33,6 +33,11 @@ export const format = {
   daysAgo_one: '{{count}} day ago',
   daysAgo_other: '{{count}} days ago',
 
+  period: 'Period',
+  views: { day: 'Day', week: 'Week', month: 'Month', year: 'Year' },
+  daysNotSynced: 'Some of these days have not reached this phone yet, so a gap may not be a real one.',
+
+  anotherMember: 'another member',
   beforeBirth: 'That is before the birth date.',
   inFuture: 'That is in the future.',
 

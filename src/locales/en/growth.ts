@@ -23,12 +23,15 @@ export const growth = {
 
   changeOver_one: 'over {{count}} day',
   changeOver_other: 'over {{count}} days',
-  perWeek: 'a week',
-  percentileBefore: 'percentile on {{date}}',
+  perWeek: '{{change}} {{unit}} a week',
+  since: 'Since {{date}}',
+  sinceBirth: 'Since birth',
 
   measurements: 'Measurements',
   entries_one: '{{count}} entry',
   entries_other: '{{count}} entries',
+  by: 'by {{name}}',
+  addFirst: 'Add the first one',
   emptyTitle: 'No measurements yet',
   emptyMessage: 'Add a weight, length or head size, and it appears on the curves with its percentile.',
 

@@ -1,1 +1,27 @@
-export const sleep = {};
+export const sleep = {
+  title: 'Sleep',
+  soFarToday: 'of sleep so far today',
+  dayTotal: '{{duration}} of sleep',
+  asleepSince: 'Asleep since {{time}}',
+  soFar: '{{duration}} so far',
+  asleepFor: 'Asleep for',
+  onThisDay: 'Across midnight: {{duration}} on this day',
+
+  score: 'Sleep score',
+  noScores: 'No sleeps in this period',
+  emptyTitle: 'No sleeps yet',
+  emptyMessage: 'Sleeps of 20 minutes or more appear here by themselves while the body sensor is worn.',
+  pair: 'Pair the body sensor',
+  goneTitle: 'This sleep is gone',
+  goneMessage: 'It ended after less than 20 minutes, or was joined to the sleep before it.',
+
+  hypnogram: 'Stages over time',
+  hypnogramHelp: 'Estimated by the body sensor. Touch and drag to read.',
+  hypnogramSummary: 'Sleep stages, {{times}}: {{stages}}.',
+  noHypnogram: 'Only the minutes for each stage were recorded for this sleep, and not their order.',
+  stagesTitle: 'Time in each stage',
+  unstaged: 'The sensor gave no stage for {{duration}}, which the score leaves out.',
+  inFull: 'Deep and REM count in full',
+  inHalf: 'Light counts half',
+  outOf: 'Out of all stages, awake included',
+};

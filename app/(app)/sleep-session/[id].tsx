@@ -1,0 +1,1 @@
+export { SleepSessionScreen as default } from '@/components/sleep/SleepSessionScreen';

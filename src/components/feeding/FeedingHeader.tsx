@@ -1,0 +1,51 @@
+import { BabyHeader, HeaderFigure } from '@/components/sessions/BabyHeader';
+import { Button, Column, Row, Text } from '@/components/shared';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow, useToday } from '@/hooks/useNow';
+import { useFeedingFigures } from '@/hooks/useSessions';
+import { HOUR, MINUTE } from '@/lib/days';
+import type { Feed } from '@/lib/records';
+import { t } from '@/locales';
+
+/** Feeds are spaced from start to start. */
+function SinceLastFeed({ feed }: { feed: Feed }) {
+  const format = useFormat();
+  const elapsed = Math.max(0, useNow(MINUTE) - feed.startAt);
+  return (
+    <Column accessible gap={0}>
+      <Text variant="caption" color="secondary">
+        {t('feeding.lastFeed')}
+      </Text>
+      <Text variant="strong">
+        {elapsed < 24 * HOUR
+          ? t('feeding.ago', { duration: format.duration(elapsed / MINUTE) })
+          : format.ago(elapsed)}
+      </Text>
+    </Column>
+  );
+}
+
+export function FeedingHeader({ latest, onAdd }: { latest?: Feed; onAdd: () => void }) {
+  const today = useToday();
+  const { data } = useFeedingFigures({ from: today, to: today });
+  const count = data?.byDay[0]?.feeds ?? 0;
+  return (
+    <BabyHeader
+      title={t('feeding.title')}
+      right={
+        data &&
+        latest && (
+          <HeaderFigure
+            parts={[{ value: String(count), unit: t('feeding.feedsUnit', { count }) }]}
+            caption={t('feeding.soFarToday')}
+          />
+        )
+      }
+    >
+      <Row spread wrap>
+        {latest && <SinceLastFeed feed={latest} />}
+        <Button small grow={!latest} icon="plus" label={t('feeding.addBreastfeed')} onPress={onAdd} />
+      </Row>
+    </BabyHeader>
+  );
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { PeriodPicker } from '@/components/period/PeriodPicker';
+import { DayListScreen } from '@/components/sessions/DayListScreen';
+import { NothingEarlier } from '@/components/sessions/NothingEarlier';
+import { ScoreTrend, TREND_HEIGHT, TREND_VIEWS } from '@/components/sessions/ScoreTrend';
+import { EmptyState, QueryView } from '@/components/shared';
+import { useBaby } from '@/context/baby';
+import { useFormat } from '@/hooks/useFormat';
+import { useLatestSessions } from '@/hooks/useLatest';
+import { usePeriod } from '@/hooks/usePeriod';
+import { useFeedDays, useFeedingFigures } from '@/hooks/useSessions';
+import type { FeedingDay } from '@/lib/figures';
+import type { Format } from '@/lib/format';
+import { t } from '@/locales';
+import { BreastfeedSheet } from './BreastfeedSheet';
+import { FeedingHeader } from './FeedingHeader';
+import { FeedRow } from './FeedRow';
+
+const totalsInWords = (day: FeedingDay, format: Format) =>
+  [
+    t('feeding.feeds', { count: day.feeds }),
+    day.bottleFeeds > 0 && format.quantity('volume', day.bottleMl),
+    day.breastfeeds > 0 && t('feeding.breastTotal', { minutes: format.quantity('minutes', day.breastMin) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+function Feeds() {
+  const format = useFormat();
+  const period = usePeriod('week');
+  const figures = useFeedingFigures(period.range);
+  const days = useFeedDays(period.range.to);
+  const latest = useLatestSessions().data?.feeds;
+  const noneYet = latest?.length === 0;
+  const [adding, setAdding] = useState(false);
+  const add = () => setAdding(true);
+
+  return (
+    <>
+      <DayListScreen
+        top={
+          <>
+            <FeedingHeader latest={latest?.[0]} onAdd={add} />
+            {!noneYet && (
+              <>
+                <PeriodPicker period={period} views={TREND_VIEWS} />
+                <QueryView query={figures} height={TREND_HEIGHT}>
+                  {(trend) => (
+                    <ScoreTrend
+                      subject="feeding"
+                      trend={trend}
+                      scoreOf={({ bottle }) => bottle?.score}
+                      days={trend.whole.stats?.bottle?.days ?? 0}
+                    />
+                  )}
+                </QueryView>
+              </>
+            )}
+          </>
+        }
+        query={days}
+        summaryOf={(day) => totalsInWords(day, format)}
+        renderSession={(feed) => <FeedRow feed={feed} />}
+        empty={
+          noneYet ? (
+            <EmptyState
+              icon="baby-bottle-outline"
+              tone="feeding"
+              title={t('feeding.emptyTitle')}
+              message={t('feeding.emptyMessage')}
+              action={{ label: t('feeding.addFirst'), icon: 'plus', onPress: add }}
+            />
+          ) : (
+            <NothingEarlier period={period} />
+          )
+        }
+      />
+      {adding && (
+        <BreastfeedSheet onSaved={() => period.show(period.lived.to)} onClose={() => setAdding(false)} />
+      )}
+    </>
+  );
+}
+
+export const FeedingScreen = () => <Feeds key={useBaby().id} />;

@@ -1,0 +1,17 @@
+export const sessions = {
+  score: 'score',
+  since: 'since {{time}}',
+  inProgress: '{{title}} in progress',
+  duration: 'Duration',
+  averageOf_one: 'Average of {{count}} day',
+  averageOf_other: 'Average of {{count}} days',
+  byWeek: 'a point for each week',
+  partDays: 'hollow points are part days',
+  trendSummary: '{{title}} over time. It averages {{average}}, starts at {{first}} and ends at {{last}}.',
+  howScored: 'How the score came about',
+  scoredAtEnd: 'The score appears when it ends.',
+  ownScore: 'The score is Pipit’s own, for following change over time.',
+  nothingEarlier: 'Nothing up to this date',
+  chooseLater: 'Choose a later date to see what has been recorded.',
+  goToToday: 'Go to today',
+};

@@ -1,0 +1,83 @@
+import { sum } from 'd3-array';
+import fc from 'fast-check';
+import { daySpan, dayStart, MINUTE } from '@/lib/days';
+import { minutesOf, overlapOf } from '@/lib/figures';
+import { feeds, sleeps } from '@/lib/records';
+import { readFeedDays, readSleepDays } from '@/services/sessionDays';
+import { openTestStore } from '../../support/store';
+
+const baby = { id: 'mira', birthDate: '2026-03-20' };
+const now = dayStart('2030-01-01');
+
+/** A feed and a sleep for each [minutes of pause, minutes long], one after another. */
+async function storeWith(steps) {
+  const store = await openTestStore({ now });
+  let endAt = dayStart(baby.birthDate);
+  await store.write(async ({ db }) => {
+    for (const [index, [pause, minutes]] of steps.entries()) {
+      const startAt = endAt + pause * MINUTE;
+      endAt = startAt + minutes * MINUTE;
+      const session = {
+        id: `s${index}`,
+        babyId: baby.id,
+        ownerId: 'anna',
+        updatedAt: 0,
+        ongoing: false,
+        startAt,
+        endAt,
+      };
+      await db.insert(feeds).values({ ...session, source: 'bottle', suckedMl: minutes });
+      await db
+        .insert(sleeps)
+        .values({ ...session, awakeMin: 0, lightMin: minutes, deepMin: 0, remMin: 0, score: 50 });
+    }
+  });
+  return store;
+}
+
+const page = (store, read, until = '2029-12-31') => store.read((db) => read(db, { baby, until, now }));
+
+async function allDays(store, read, until) {
+  const { days, next } = await page(store, read, until);
+  return next ? [...days, ...(await allDays(store, read, next))] : days;
+}
+
+test('pages give each day once, newest first, and its rows add up to its totals', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(fc.constantFrom(0, 60, 180, 3000), fc.constantFrom(30, 60, 600, 1800)), {
+        maxLength: 70,
+        size: 'max',
+      }),
+      async (steps) => {
+        const store = await storeWith(steps);
+        const [feedDays, sleepDays] = [
+          await allDays(store, readFeedDays),
+          await allDays(store, readSleepDays),
+        ];
+        for (const dates of [feedDays, sleepDays].map((days) => days.map(({ totals }) => totals.date)))
+          expect(dates).toEqual([...new Set(dates)].sort().reverse());
+
+        expect(feedDays.flatMap((day) => day.sessions.map(({ id }) => id))).toEqual(
+          steps.map((_, index) => `s${index}`).reverse(),
+        );
+        for (const { totals, sessions } of feedDays)
+          expect(sum(sessions, (feed) => feed.suckedMl)).toBe(totals.bottleMl);
+
+        expect(sum(sleepDays, ({ totals }) => totals.minutes)).toBe(sum(steps, ([, minutes]) => minutes));
+        for (const { totals, sessions } of sleepDays)
+          expect(sum(sessions, (sleep) => minutesOf(overlapOf(sleep, daySpan(totals.date))))).toBe(
+            totals.minutes,
+          );
+      },
+    ),
+    { seed: 7, numRuns: 25 },
+  ));
+
+test('the first page is no longer with a year stored than with a week', async () => {
+  for (const days of [7, 365]) {
+    const store = await storeWith(Array(days * 8).fill([120, 60]));
+    for (const read of [readFeedDays, readSleepDays])
+      expect((await page(store, read)).days.length).toBeLessThanOrEqual(4);
+  }
+});
