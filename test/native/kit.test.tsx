@@ -1,0 +1,91 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { BackHandler, Platform } from 'react-native';
+import { Button, DateField, Sheet, TimeField, UiProviders, useToast } from '@/components/shared';
+import { UserContext } from '@/context/account';
+
+jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: { Light: 'light' } }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+async function show(element) {
+  render(
+    <UserContext value={{ units: 'metric' }}>
+      <UiProviders>{element}</UiProviders>
+    </UserContext>,
+  );
+  await act(async () => undefined);
+}
+
+const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+/** Chooses in the platform's picker, and gives the props that it was opened with. */
+async function pick(field, date) {
+  await press(field);
+  const ios = Platform.OS === 'ios';
+  const picker = ios
+    ? screen.UNSAFE_getByType(DateTimePicker).props
+    : DateTimePickerAndroid.open.mock.lastCall[0];
+  act(() => picker.onValueChange({}, date));
+  if (ios) await press('Done');
+  return picker;
+}
+
+test('a date field offers whole days between its bounds and gives the local date', async () => {
+  const onChange = jest.fn();
+  await show(<DateField label="Date" value={null} min="2026-06-05" max="2026-06-15" onChange={onChange} />);
+  const picker = await pick('Date', new Date(2026, 5, 10, 0, 5));
+
+  const lastInstant = new Date(2026, 5, 15, 23, 59, 59, 999);
+  expect(picker).toMatchObject({
+    mode: 'date',
+    minimumDate: new Date(2026, 5, 5),
+    maximumDate: lastInstant,
+    value: lastInstant,
+  });
+  expect(onChange.mock.calls).toEqual([['2026-06-10']]);
+});
+
+test('a time field opens on its value and gives a 24-hour time', async () => {
+  const onChange = jest.fn();
+  await show(<TimeField label="Start" value="02:30" onChange={onChange} />);
+  const { value } = await pick('Start', new Date(2026, 5, 10, 21, 5));
+
+  expect([value.getHours(), value.getMinutes()]).toEqual([2, 30]);
+  expect(onChange.mock.calls).toEqual([['21:05']]);
+});
+
+test('a sheet with something typed asks before it closes, also on the back button', async () => {
+  const onClose = jest.fn();
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await show(<Sheet open dirty title="Add" onClose={onClose} />);
+  const [, onBack] = listen.mock.lastCall;
+
+  act(() => expect(onBack()).toBe(true));
+  await press('Keep editing');
+  expect(onClose).not.toHaveBeenCalled();
+
+  await press('Close');
+  await press('Discard');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a tap is felt, and a toast offers Undo once', async () => {
+  const onUndo = jest.fn();
+  function Deleter() {
+    const toast = useToast();
+    return <Button label="Delete" onPress={() => toast('Deleted', { onUndo })} />;
+  }
+  impactAsync.mockClear();
+  await show(<Deleter />);
+  await press('Delete');
+  expect(impactAsync.mock.calls).toEqual([['light']]);
+
+  await press('Undo');
+  expect(onUndo).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Deleted')).toBeNull();
+});
