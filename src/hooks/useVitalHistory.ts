@@ -1,7 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { useBaby } from '@/context/baby';
-import { useSync } from '@/context/sync';
-import { MINUTE, type DayRange } from '@/lib/days';
+import { MINUTE } from '@/lib/days';
 import { readVitalHistory, type VitalQuery } from '@/services/vitalHistory';
 import { useNow } from './useNow';
 import { useStoreQuery } from './useStoreQuery';
@@ -17,15 +15,5 @@ export function useVitalHistory(query: VitalQuery) {
     {
       keepPrevious: true,
     },
-  );
-}
-
-/** Fetches days that this phone has not synced yet. True when that failed, so a gap may not be a real one. */
-export function useLacksDays(range: DayRange): boolean {
-  const { id } = useBaby();
-  const { ensureRange, offline } = useSync();
-  return (
-    useQuery({ queryKey: ['hasDays', id, range, offline], queryFn: () => ensureRange(id, range) }).data ===
-    false
   );
 }

@@ -2,7 +2,7 @@ import { dayOf, HOUR, type DayRange } from '@/lib/days';
 import { frameOf, type Frame } from '@/lib/figures';
 import type { Baby } from '@/lib/records';
 import type { Metric, Vital } from '@/lib/samples';
-import type { VitalView } from '@/lib/vitalViews';
+import type { PeriodView } from '@/lib/periodViews';
 import { limitsInForce, readAlerts } from './alerts';
 import { readPositionTrend, readVitalHours, readVitalTrend } from './figures';
 import { readSamples } from './ingest';
@@ -10,11 +10,11 @@ import type { Db } from './store';
 
 export interface VitalQuery {
   metric: Metric;
-  view: VitalView;
+  view: PeriodView;
   range: DayRange;
 }
 
-async function readVital(db: Db, babyId: string, metric: Vital, view: VitalView, frame: Frame) {
+async function readVital(db: Db, babyId: string, metric: Vital, view: PeriodView, frame: Frame) {
   const { whole, series } = await readVitalTrend(db, babyId, metric, frame);
   if (view !== 'week') return { metric, whole, series };
   const hours = (await readVitalHours(db, babyId, metric, frame))

@@ -3,7 +3,7 @@ import { Column, LegendRow } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
 import type { PositionSplit } from '@/lib/figures';
 import { POSITIONS, type Position } from '@/lib/samples';
-import { positionSpans } from '@/lib/vitalViews';
+import { positionSpans } from '@/lib/positions';
 import { t } from '@/locales';
 import type { PositionHistory } from '@/services/vitalHistory';
 import { space, type ColorName } from '@/theme';

@@ -1,27 +1,24 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { PeriodPicker } from '@/components/period/PeriodPicker';
 import {
   BackHeader,
   CardSlice,
-  DateStepper,
   EmptyState,
   Hint,
   IconButton,
   ListScreen,
   QueryView,
   SectionTitle,
-  Segmented,
   Text,
   WellnessLine,
 } from '@/components/shared';
 import { useBaby } from '@/context/baby';
-import { useFormat } from '@/hooks/useFormat';
-import { useToday } from '@/hooks/useNow';
-import { useLacksDays, useVitalHistory } from '@/hooks/useVitalHistory';
-import { dayOf, type Day } from '@/lib/days';
+import { usePeriod } from '@/hooks/usePeriod';
+import { useVitalHistory } from '@/hooks/useVitalHistory';
+import { dayOf } from '@/lib/days';
 import type { Metric } from '@/lib/samples';
-import { VITAL_VIEWS, vitalWindow, type VitalView } from '@/lib/vitalViews';
+import { PERIOD_VIEWS } from '@/lib/periodViews';
 import { t } from '@/locales';
 import type { MetricHistory } from '@/services/vitalHistory';
 import { space } from '@/theme';
@@ -47,16 +44,9 @@ function HistoryCard({ history }: { history: MetricHistory }) {
 
 export function VitalScreen({ metric }: { metric: Metric }) {
   const baby = useBaby();
-  const format = useFormat();
-  const today = useToday();
-  const [view, setView] = useState<VitalView>('day');
-  // Null follows today, so that a chart left open moves on at midnight.
-  const [picked, setPicked] = useState<Day | null>(null);
-  const show = (day: Day) => setPicked(day === today ? null : day);
-
-  const { range, earlier, later } = vitalWindow(view, picked ?? today, { from: baby.birthDate, to: today });
+  const period = usePeriod('day');
+  const { view, range } = period;
   const history = useVitalHistory({ metric, view, range });
-  const lacksDays = useLacksDays(range);
   const alerts = history.data?.alerts ?? [];
 
   return (
@@ -76,26 +66,11 @@ export function VitalScreen({ metric }: { metric: Metric }) {
       }
       top={
         <>
-          <Segmented
-            label={t('vitals.period')}
-            options={VITAL_VIEWS.map((value) => ({ value, label: t(`vitals.view.${value}`) }))}
-            value={view}
-            onChange={setView}
-          />
-          <DateStepper
-            label={view === 'day' ? format.date(range.to, 'weekdayLong') : format.range(range.from, range.to)}
-            day={range.to}
-            min={baby.birthDate}
-            max={today}
-            onPick={show}
-            onPrevious={earlier ? () => show(earlier) : undefined}
-            onNext={later ? () => show(later) : undefined}
-          />
+          <PeriodPicker period={period} views={PERIOD_VIEWS} />
           <QueryView query={history} height={420}>
             {(data) => (
               <>
                 <HistoryCard history={data} />
-                {lacksDays && <Hint>{t('vitals.incomplete')}</Hint>}
                 <SectionTitle title={t(view === 'day' ? 'vitals.alerts.onDay' : 'vitals.alerts.inPeriod')} />
                 {!data.limit.enabled && <Hint>{t('vitals.alertsOff')}</Hint>}
                 {alerts.length === 0 && <Text color="muted">{t('vitals.alerts.none')}</Text>}

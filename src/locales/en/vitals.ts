@@ -9,8 +9,6 @@ export const vitals = {
   },
   stage: { awake: 'awake', light: 'light sleep', deep: 'deep sleep', rem: 'REM sleep' },
   source: '{{name}} · body sensor',
-  period: 'Period',
-  view: { day: 'Day', week: 'Week', month: 'Month', year: 'Year' },
   grain: {
     day: 'Each minute, {{unit}}',
     week: 'Each hour, {{unit}}',
@@ -41,7 +39,6 @@ export const vitals = {
     title: 'No readings',
     message: 'Readings appear here while the body sensor is worn and paired with a phone.',
   },
-  incomplete: 'This phone may not have all readings for these dates yet. They arrive when it is online.',
   alertsOff: 'Alerts for this are switched off in Notify Me!',
   alerts: {
     onDay: 'Alerts on this day',

@@ -1,37 +1,38 @@
 import { HOUR } from '@/lib/days';
-import { positionSpans, VITAL_VIEWS, vitalWindow } from '@/lib/vitalViews';
+import { PERIOD_VIEWS, periodWindow } from '@/lib/periodViews';
+import { positionSpans } from '@/lib/positions';
 import { readVitalHistory } from '@/services/vitalHistory';
 import { at, bodyPackets, heartRates, openNursery, times } from '../../support/nursery';
 
 const lived = { from: '2026-06-05', to: '2026-06-15' };
 
 function history({ store, babyId }, metric, view, { last = lived.to, tablesRead } = {}) {
-  const { range } = vitalWindow(view, last, lived);
+  const { range } = periodWindow(view, last, lived);
   const baby = { id: babyId, birthDate: lived.from };
   return store.read((db) => readVitalHistory(db, baby, { metric, view, range }, at('12:30')), tablesRead);
 }
 
 test('stepping stays between birth and today', () => {
-  expect(vitalWindow('week', lived.to, lived)).toEqual({
+  expect(periodWindow('week', lived.to, lived)).toEqual({
     range: { from: '2026-06-09', to: '2026-06-15' },
     earlier: '2026-06-08',
     later: null,
   });
-  expect(vitalWindow('week', '2026-06-08', lived)).toEqual({
+  expect(periodWindow('week', '2026-06-08', lived)).toEqual({
     range: { from: '2026-06-05', to: '2026-06-08' },
     earlier: null,
     later: '2026-06-15',
   });
-  expect(vitalWindow('month', '2026-06-10', lived).later).toBe(lived.to);
-  expect(vitalWindow('year', lived.to, lived)).toEqual({ range: lived, earlier: null, later: null });
-  expect(vitalWindow('day', '2026-01-01', lived).range).toEqual({ from: lived.from, to: lived.from });
+  expect(periodWindow('month', '2026-06-10', lived).later).toBe(lived.to);
+  expect(periodWindow('year', lived.to, lived)).toEqual({ range: lived, earlier: null, later: null });
+  expect(periodWindow('day', '2026-01-01', lived).range).toEqual({ from: lived.from, to: lived.from });
 });
 
 test('every view gives the same figures, and only Day reads samples', async () => {
   const phone = await openNursery();
   await phone.hear(bodyPackets(at('09:55'), heartRates(99, 100, 130, 160, 160, 161, times(4, 130))));
 
-  for (const view of VITAL_VIEWS) {
+  for (const view of PERIOD_VIEWS) {
     const tablesRead = new Set();
     const { whole } = await history(phone, 'heartRate', view, { tablesRead });
     expect(whole.stats).toEqual({ readings: 10, min: 99, mean: 133, max: 161 });
