@@ -1,6 +1,6 @@
 import type { BleManager } from 'react-native-ble-plx';
 
-import type { SensorListener, SensorSession, SensorTarget } from '@/services/sensorLink';
+import type { FoundSensor, SensorListener, SensorSession, SensorTarget } from '@/services/sensorLink';
 
 import { connect } from './connection';
 import type { Radio } from './radio';
@@ -30,12 +30,18 @@ export function openSession(
   let readyAt: number | null = null;
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
-  let stopLooking = () => {};
+  let stopScan: (() => void) | null = null;
+  let scanLimit: ReturnType<typeof setTimeout> | undefined;
   let running = false;
+
+  function stopLooking() {
+    clearTimeout(scanLimit);
+    stopScan?.();
+    stopScan = null;
+  }
 
   function hangUp() {
     clearTimeout(retry);
-    stopLooking();
     void connection?.close();
     connection = null;
     if (readyAt === null) return;
@@ -68,27 +74,29 @@ export function openSession(
     connection = attempt;
   }
 
+  function onSighting(found: FoundSensor, foundAt: string) {
+    if (found.hardwareId !== target.hardwareId || foundAt === address) return;
+    hangUp();
+    address = foundAt;
+    dial(foundAt, true);
+  }
+
   /** Waits at the known address, and scans for a while too, since an address can change. */
   function seek() {
     if (!running) return;
-    const stopScan = scanner.listen((found, foundAt) => {
-      if (found.hardwareId !== target.hardwareId || foundAt === address) return;
-      hangUp();
-      address = foundAt;
-      dial(foundAt, true);
-    });
-    const limit = address ? setTimeout(stopScan, LOOK_AROUND_MS) : undefined;
-    stopLooking = () => {
-      clearTimeout(limit);
-      stopScan();
-    };
-    if (address) dial(address, false);
+    // One scan spans several failures, because starts are rationed.
+    stopScan ??= scanner.listen(onSighting);
+    clearTimeout(scanLimit);
+    if (!address) return;
+    scanLimit = setTimeout(stopLooking, LOOK_AROUND_MS);
+    dial(address, false);
   }
 
   const stopWatching = radio.watch(() => {
     if (running === radio.canConnect()) return;
     running = !running;
     failures = 0;
+    stopLooking();
     hangUp();
     seek();
   });
@@ -102,6 +110,7 @@ export function openSession(
       running = false;
       readyAt = null;
       stopWatching();
+      stopLooking();
       hangUp();
     },
   };

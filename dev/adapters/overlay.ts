@@ -1,1 +1,1 @@
-export const Overlay = () => null;
+export { DemoPanel as Overlay } from '../simulator/DemoPanel';

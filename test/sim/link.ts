@@ -1,29 +1,42 @@
 import mitt from 'mitt';
+import type {
+  RadioState,
+  SensorLink,
+  SensorListener,
+  SensorSession,
+  SensorTarget,
+} from '@/services/sensorLink';
+import type { SimulatedSensor } from './sensor';
 
 const ADVERTISING_MS = 500;
 
-/** A SensorLink to simulated sensors. Beyond the interface it has `sensors`, `add` and `setRadio`. */
-export function createSimulatedLink(nearby = []) {
-  const changes = mitt();
-  const sensors = [];
-  let radio = 'ready';
+export interface SimulatedLink extends SensorLink {
+  sensors: SimulatedSensor[];
+  add(sensor: SimulatedSensor): SimulatedSensor;
+  setRadio(state: RadioState): void;
+}
 
-  const reachable = (sensor) => radio === 'ready' && sensor.inReach;
+export function createSimulatedLink(nearby: SimulatedSensor[] = []): SimulatedLink {
+  const changes = mitt<{ change: undefined; radio: RadioState }>();
+  const sensors: SimulatedSensor[] = [];
+  let radio: RadioState = 'ready';
 
-  function onChange(listener) {
+  const reachable = (sensor: SimulatedSensor) => radio === 'ready' && sensor.inReach;
+
+  function onChange(listener: () => void) {
     changes.on('change', listener);
     return () => changes.off('change', listener);
   }
 
-  function add(sensor) {
+  function add(sensor: SimulatedSensor) {
     sensors.push(sensor);
     sensor.events.on('reach', () => changes.emit('change'));
     changes.emit('change');
     return sensor;
   }
 
-  function open({ hardwareId }, listener) {
-    let connection = null;
+  function open({ hardwareId }: SensorTarget, listener: SensorListener): SensorSession {
+    let connection: { sensor: SimulatedSensor } | null = null;
     let closed = false;
 
     function hangUp() {

@@ -1,11 +1,11 @@
 export const alerts = {
   channel: 'Alerts and sensor notices',
-  metric: { heartRate: 'Heart rate', skinTemp: 'Skin temperature', spo2: 'SpO2' },
   high: '{{metric}} is above your limit',
   low: '{{metric}} is below your limit',
   prone: 'Lying on the tummy',
   forBaby: '{{name}}: {{title}}',
   readingNow: '{{reading}} now',
+  reached: 'Reached {{reading}}',
   limit: 'limit {{limit}}',
   firedAt: 'alert at {{time}}',
   missed: {
@@ -15,11 +15,8 @@ export const alerts = {
     when: '{{times}}, while the sensor was out of reach',
   },
   acknowledge: 'Acknowledge',
-  acknowledgeNamed: 'Acknowledge: {{title}}',
   seeChart: 'See chart',
-  seeChartNamed: 'See chart: {{title}}',
-  dismiss: 'Dismiss',
-  more: '{{count}} more: {{title}}',
+  more: '{{number}} more',
   all: 'Alerts and notices',
   notice: {
     cannotSave: {
@@ -37,7 +34,7 @@ export const alerts = {
     },
     slipped: {
       title: 'Check the body sensor',
-      detail: 'It may have slipped. Readings are missing since {{time}}.',
+      detail: 'It may have slipped: no heart rate or no SpO2 for 5 minutes.',
     },
     wrongClock: {
       title: 'A sensor’s clock is wrong',

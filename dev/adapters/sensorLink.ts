@@ -1,0 +1,1 @@
+export { nearby as sensorLink } from '../simulator';
