@@ -6,7 +6,7 @@ const onNode = (folder) => ({
   displayName: folder,
   testMatch: [`<rootDir>/test/${folder}/**/*.test.ts?(x)`],
   testEnvironment: '<rootDir>/test/support/environment.js',
-  transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }] },
+  transform: { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }] },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
   moduleNameMapper,
   modulePathIgnorePatterns,

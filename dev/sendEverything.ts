@@ -9,8 +9,16 @@ import { startSync } from '@/services/sync/engine';
 import { firestoreServer } from '@/services/sync/firestoreServer';
 import { readUnsaved } from '@/services/sync/unsaved';
 
-/** Runs the app's own sync for a signed-in account until its queue is empty. Fails if a write is denied. */
-export async function sendEverything(store: Store, files: Files, cloud: Cloud): Promise<void> {
+/**
+ * Runs the app's own sync for a signed-in account until its queue is empty
+ * and what the caller waits for has `arrived`. Fails if a write is denied.
+ */
+export async function sendEverything(
+  store: Store,
+  files: Files,
+  cloud: Cloud,
+  arrived: () => Promise<unknown> = async () => true,
+): Promise<void> {
   let cause: unknown;
   const server = firestoreServer(cloud, store.userId);
   const sync = startSync({ store, files, server, clock: systemClock, onFailure: (error) => (cause = error) });
@@ -19,7 +27,7 @@ export async function sendEverything(store: Store, files: Files, cloud: Cloud): 
       const queued = await store.read((db) => db.select().from(outbox));
       const denied = queued.find((row) => row.held) ?? (await store.read(readUnsaved))[0];
       if (denied) throw new Error(`The rules denied ${JSON.stringify(denied)}`);
-      if (queued.length === 0) return;
+      if (queued.length === 0 && (await arrived())) return;
       if (queued.length < fewest) [fewest, movedAt] = [queued.length, Date.now()];
       if (Date.now() - movedAt > MINUTE) throw new Error(`${fewest} changes could not be sent.`, { cause });
     }

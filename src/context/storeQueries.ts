@@ -1,4 +1,11 @@
-import { keepPreviousData, QueryClient, useQuery, useQueryClient, type Query } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  QueryClient,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type Query,
+} from '@tanstack/react-query';
 import type { Db, Store } from '@/services/store';
 import { useStore } from './account';
 
@@ -13,10 +20,24 @@ export function createStoreClient(store: Store): QueryClient {
     },
   });
   store.onChange((written) => {
-    const predicate = (query: Query) => [...written].some((table) => tablesRead.get(query)?.has(table));
-    void client.invalidateQueries({ predicate });
+    for (const query of client.getQueryCache().getAll()) {
+      if (![...written].some((table) => tablesRead.get(query)?.has(table))) continue;
+      // Its next read sees every write until then, so those need not cancel it and start another.
+      tablesRead.get(query)?.clear();
+      void client.invalidateQueries({ predicate: (other) => other === query });
+    }
   });
   return client;
+}
+
+function useNotedRead(queryKey: readonly unknown[]) {
+  const store = useStore();
+  const cache = useQueryClient().getQueryCache();
+  return <T>(read: (db: Db) => PromiseLike<T>) => {
+    const query = cache.find({ queryKey });
+    if (query && !tablesRead.has(query)) tablesRead.set(query, new Set());
+    return store.read(read, query && tablesRead.get(query));
+  };
 }
 
 interface StoreQueryOptions {
@@ -31,17 +52,26 @@ export function useStoreQuery<T extends object | string | number | boolean | nul
   read: (db: Db) => PromiseLike<T>,
   { enabled, keepPrevious }: StoreQueryOptions = {},
 ) {
-  const store = useStore();
-  const cache = useQueryClient().getQueryCache();
+  const notedRead = useNotedRead(queryKey);
   return useQuery<T>({
     queryKey,
-    queryFn() {
-      const tables = new Set<string>();
-      const query = cache.find({ queryKey });
-      if (query) tablesRead.set(query, tables);
-      return store.read(read, tables);
-    },
+    queryFn: () => notedRead(read),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+/** `useStoreQuery` for a long list. The first page's cursor is null, and `after` gives null at the end. */
+export function useStorePages<Page, Cursor>(
+  queryKey: readonly unknown[],
+  read: (db: Db, cursor: Cursor | null) => PromiseLike<Page>,
+  after: (page: Page) => Cursor | null,
+) {
+  const notedRead = useNotedRead(queryKey);
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => notedRead((db) => read(db, pageParam as Cursor | null)),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: after,
   });
 }

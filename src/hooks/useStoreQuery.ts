@@ -1,1 +1,1 @@
-export { useStoreQuery } from '@/context/storeQueries';
+export { useStorePages, useStoreQuery } from '@/context/storeQueries';

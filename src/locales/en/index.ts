@@ -18,3 +18,4 @@ export { sleep } from './sleep';
 export { store } from './store';
 export { sync } from './sync';
 export { vitals } from './vitals';
+export { sessions } from './sessions';

@@ -1,0 +1,20 @@
+import { execFileSync } from 'node:child_process';
+
+/** Pass as a phone's `before`: collects in `page.printed` each document that the print dialog opens for. */
+export async function collectPrints(page) {
+  page.printed = [];
+  await page.exposeFunction('printDialogOpened', (html) => page.printed.push(html));
+  await page.addInitScript(`window.print = () => top.printDialogOpened(frameElement.srcdoc)`);
+}
+
+/** The text of each page of the PDF that "Save as PDF" would make of a document. */
+export async function pdfPages(browser, html) {
+  const page = await browser.newPage();
+  await page.setContent(html);
+  await page.evaluate('document.fonts.ready');
+  const input = await page.pdf({ preferCSSPageSize: true, printBackground: true });
+  await page.close();
+  return execFileSync('pdftotext', ['-layout', '-', '-'], { input, encoding: 'utf8' })
+    .split('\f')
+    .slice(0, -1);
+}
