@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { BackHeader, DateStepper, EmptyState, Hint, QueryView, Screen } from '@/components/shared';
+import { PeriodPicker } from '@/components/period/PeriodPicker';
+import { BackHeader, EmptyState, Hint, QueryView, Screen } from '@/components/shared';
 import { useBaby } from '@/context/baby';
 import { useActivity } from '@/hooks/useActivity';
-import { useFormat } from '@/hooks/useFormat';
-import { useToday } from '@/hooks/useNow';
+import { usePeriod } from '@/hooks/usePeriod';
 import { useSensorStatus } from '@/hooks/useSensorStatus';
-import { shiftDay, type Day } from '@/lib/days';
 import { t } from '@/locales';
 import { SplitCard } from './SplitCard';
 import { TimelineCard } from './TimelineCard';
@@ -26,30 +24,14 @@ function NothingTracked({ isToday }: { isToday: boolean }) {
 }
 
 export function InsightsScreen() {
-  const { name, birthDate } = useBaby();
-  const format = useFormat();
-  const today = useToday();
-  const [picked, pick] = useState<Day | null>(null);
-  const day = picked ?? today;
-  const isToday = day === today;
+  const { name } = useBaby();
+  const period = usePeriod('day');
+  const day = period.range.to;
+  const isToday = day === period.lived.to;
   const query = useActivity(day);
-
-  const header = (
-    <>
-      <BackHeader title={t('insights.title')} subtitle={t('insights.subtitle', { name })} />
-      <DateStepper
-        label={format.date(day, day.slice(0, 4) === today.slice(0, 4) ? 'weekdayLong' : 'weekdayYear')}
-        day={day}
-        min={birthDate}
-        max={today}
-        onPick={pick}
-        onPrevious={day > birthDate ? () => pick(shiftDay(day, -1)) : undefined}
-        onNext={day < today ? () => pick(shiftDay(day, 1)) : undefined}
-      />
-    </>
-  );
   return (
-    <Screen header={header}>
+    <Screen header={<BackHeader title={t('insights.title')} subtitle={t('insights.subtitle', { name })} />}>
+      <PeriodPicker period={period} />
       <QueryView query={query} height={340}>
         {(activity) => (
           <>

@@ -2,9 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { useController } from 'react-hook-form';
 import { Card, Column, Row, Switch, Text, TintedIcon } from '@/components/shared';
 import { METRIC_ICONS } from '@/components/vitals/metricIcons';
-import { useUser } from '@/context/account';
 import { useBaby } from '@/context/baby';
-import { useFamily } from '@/hooks/useFamily';
+import { useAuthor } from '@/hooks/useAuthor';
 import { useFormat } from '@/hooks/useFormat';
 import type { LimitsControl } from '@/hooks/useLimitsForm';
 import type { Metric } from '@/lib/samples';
@@ -19,21 +18,17 @@ interface Props extends PropsWithChildren {
   detail: { on: string; off: string };
 }
 
-function SetBy({ setBy, setAt }: LimitInForce) {
+function SetBy({ ownerId, at }: { ownerId: string; at: number }) {
   const format = useFormat();
-  const user = useUser();
-  const { data: family } = useFamily(useBaby().id);
-  if (setAt === null || !family) return null;
-  const member = family.members.find(({ userId }) => userId === setBy);
-  const name = setBy === user.id ? t('notify.you') : (member?.displayName ?? t('notify.formerMember'));
+  const { mine, name } = useAuthor({ babyId: useBaby().id, ownerId });
   return (
     <Text variant="caption" color="muted">
-      {t('notify.setBy', { name, when: format.dateTime(setAt) })}
+      {t(mine ? 'notify.setByYou' : 'notify.setBy', { name, when: format.dateTime(at) })}
     </Text>
   );
 }
 
-export function RuleCard({ control, metric, inForce, title, detail, children }: Props) {
+export function RuleCard({ control, metric, inForce: { setBy, setAt }, title, detail, children }: Props) {
   const { field: enabled } = useController({ control, name: `${metric}.enabled`, rules: { deps: metric } });
   return (
     <Card dense>
@@ -54,7 +49,7 @@ export function RuleCard({ control, metric, inForce, title, detail, children }: 
         />
       </Row>
       {children}
-      <SetBy {...inForce} />
+      {setBy !== null && setAt !== null && <SetBy ownerId={setBy} at={setAt} />}
     </Card>
   );
 }
