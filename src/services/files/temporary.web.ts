@@ -1,0 +1,1 @@
+export const discardTemporary = (uri: string): void => URL.revokeObjectURL(uri);
