@@ -1,0 +1,1 @@
+export { PastReportScreen as default } from '@/components/reports/PastReportScreen';

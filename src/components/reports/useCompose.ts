@@ -1,0 +1,28 @@
+import { queryOptions, useQueryClient } from '@tanstack/react-query';
+import { composeReport } from '@/components/document';
+import { useStore } from '@/context/account';
+import { useBaby } from '@/context/baby';
+import { useSync } from '@/context/sync';
+import { useFormat } from '@/hooks/useFormat';
+import { phoneTimeZone } from '@/lib/days';
+import type { ReportChoice } from '@/lib/report';
+import { phonePaper } from '@/services/phoneLocale';
+import { loadReportFonts } from '@/services/reports/fonts';
+import type { ReportDocument } from '@/services/reports/types';
+
+export const fontsQuery = queryOptions({ queryKey: ['reportFonts'], queryFn: () => loadReportFonts() });
+
+/** Gives a function that lays out the shown baby's report, after fetching what this phone lacks of its range. */
+export function useCompose() {
+  const store = useStore();
+  const baby = useBaby();
+  const format = useFormat();
+  const client = useQueryClient();
+  const { ensureRange } = useSync();
+  return async (choice: ReportChoice): Promise<ReportDocument> => {
+    const [whole, fonts] = await Promise.all([ensureRange(baby.id, choice), client.fetchQuery(fontsQuery)]);
+    const paper = phonePaper();
+    const request = { baby, choice, format, paper, fonts, now: Date.now(), timeZone: phoneTimeZone() };
+    return { paper, ...(await composeReport(store, { ...request, incomplete: !whole })) };
+  };
+}
