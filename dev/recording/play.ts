@@ -1,4 +1,4 @@
-import { dayOf, dayStart, SECOND, type DayRange } from '@/lib/days';
+import { dayOf, dayStart, MINUTE, SECOND, type DayRange } from '@/lib/days';
 import { readPacket, type Packet } from '@/lib/packets';
 import { SENSOR_KINDS, type Baby, type Sensor, type SensorKind } from '@/lib/records';
 import { sensorIdOf } from '@/lib/sensors';
@@ -26,6 +26,8 @@ export interface Played {
   sensors: Partial<Record<SensorKind, Sensor>>;
   /** From the first day with data to the last. Without any, the day of birth. */
   range: DayRange;
+  /** The end of its last minute. */
+  endAt: number;
 }
 
 /** Stands in for the phone that made a recording. Its clock is the stamp of the newest packet so far. */
@@ -67,7 +69,7 @@ class Player {
       await this.store.write((tx) => settle(tx, id, ended ? 'unpair' : 'clock'));
     const range =
       first <= last ? { from: dayOf(first), to: dayOf(last) } : { from: baby.birthDate, to: baby.birthDate };
-    return { baby, sensors, range };
+    return { baby, sensors, range, endAt: Math.max(last, baby.createdAt) + MINUTE };
   }
 
   private reach(instant: number): void {

@@ -162,6 +162,16 @@ function statsOf(all: DaySums[], averaged: DaySums[]): FeedingStats {
   };
 }
 
+const withoutSums = ({
+  date,
+  partial,
+  feeds,
+  bottleFeeds,
+  breastfeeds,
+  bottleMl,
+  breastMin,
+}: DaySums): FeedingDay => ({ date, partial, feeds, bottleFeeds, breastfeeds, bottleMl, breastMin });
+
 /** Takes feeds in order of their start. A feed belongs to the day on which it starts. */
 export function feedingFigures(frame: Frame, feeds: FeedRow[]): FeedingFigures {
   const begun = begunOn(frame.days, feeds);
@@ -170,7 +180,7 @@ export function feedingFigures(frame: Frame, feeds: FeedRow[]): FeedingFigures {
   );
   return {
     ...trendOf(frame, days, statsOf),
-    byDay: days.filter((day) => day !== null),
+    byDay: days.filter((day) => day !== null).map(withoutSums),
     diary: begun
       .slice(-frame.diary.length)
       .flat()

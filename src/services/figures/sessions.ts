@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, lt } from 'drizzle-orm';
+import { and, eq, gte, lt } from 'drizzle-orm';
 import type { Span } from '@/lib/days';
 import {
   FEED_FIELDS,
@@ -11,6 +11,7 @@ import {
 } from '@/lib/figures';
 import { feeds, sleeps } from '@/lib/records';
 import type { Db } from '../store';
+import { reaching } from '../store/reaching';
 import { selectRows } from '../store/selectRows';
 import { stageDays } from '../store/tables/summaries';
 import { readSummaries } from '../summaries';
@@ -18,8 +19,7 @@ import { readSummaries } from '../summaries';
 export const feedsBegunIn = (babyId: string, { startAt, endAt }: Span) =>
   and(eq(feeds.babyId, babyId), gte(feeds.startAt, startAt), lt(feeds.startAt, endAt));
 
-export const sleepsReaching = (babyId: string, { startAt, endAt }: Span) =>
-  and(eq(sleeps.babyId, babyId), gt(sleeps.endAt, startAt), lt(sleeps.startAt, endAt));
+export const sleepsReaching = (babyId: string, span: Span) => reaching(sleeps, babyId, span);
 
 export async function readFeedingFigures(db: Db, babyId: string, frame: Frame): Promise<FeedingFigures> {
   return feedingFigures(frame, await selectRows(db, feeds, FEED_FIELDS, feedsBegunIn(babyId, frame.whole)));

@@ -1,5 +1,4 @@
-import { and, eq, gt, lt } from 'drizzle-orm';
-import { dayOf, HOUR, type Span } from '@/lib/days';
+import { dayOf, type Span } from '@/lib/days';
 import { daysOf } from '@/lib/figures/frame';
 import { addSamples, emptySummary, type DaySummary } from '@/lib/summaries';
 import { readSamples } from '../ingest/samples';
@@ -7,18 +6,6 @@ import type { Db } from '../store';
 import type { stageDays, vitalDays } from '../store/tables/summaries';
 
 export type SummaryTable = typeof vitalDays | typeof stageDays;
-
-// No day is this long. It lets a search begin in the index instead of at birth.
-const BEYOND_ANY_DAY = 48 * HOUR;
-
-/** The summaries that reach into a span, in whichever zone they were cut. */
-export const reaching = (table: SummaryTable, babyId: string, { startAt, endAt }: Span) =>
-  and(
-    eq(table.babyId, babyId),
-    gt(table.startAt, startAt - BEYOND_ANY_DAY),
-    lt(table.startAt, endAt),
-    gt(table.endAt, startAt),
-  );
 
 export const isSameSpan = (a: Span, b: Span) => a.startAt === b.startAt && a.endAt === b.endAt;
 

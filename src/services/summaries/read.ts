@@ -3,8 +3,9 @@ import { overlaps, spanOfDays } from '@/lib/figures/frame';
 import type { DaySpan } from '@/lib/figures/types';
 import type { DaySummary } from '@/lib/summaries';
 import type { Db } from '../store';
+import { reaching } from '../store/reaching';
 import { selectRows } from '../store/selectRows';
-import { reaching, summarizeStored, type SummaryTable } from './days';
+import { summarizeStored, type SummaryTable } from './days';
 
 /**
  * Some fields of each day's summary, null for a day without samples. Until a change of time zone has been

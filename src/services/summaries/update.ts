@@ -4,8 +4,9 @@ import { phoneTimeZone, SECOND, type Span } from '@/lib/days';
 import type { Sample } from '@/lib/samples';
 import { addSamples, emptySummary, type DaySummary } from '@/lib/summaries';
 import type { Db, Store, Tx } from '../store';
+import { reaching } from '../store/reaching';
 import { stageDays, vitalDays } from '../store/tables/summaries';
-import { daysTouching, isSameSpan, reaching, summarizeStored, type SummaryTable } from './days';
+import { daysTouching, isSameSpan, summarizeStored, type SummaryTable } from './days';
 
 const isDay = (table: SummaryTable, babyId: string, day: Span | SummaryTable) =>
   and(eq(table.babyId, babyId), eq(table.startAt, day.startAt), eq(table.endAt, day.endAt));
