@@ -1,5 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ComponentType, type PropsWithChildren } from 'react';
+import { AppState } from 'react-native';
+import { recutSummaries } from '@/services/summaries';
 import { StoreContext } from './account';
 import { openAccountData, type AccountData } from './accountData';
 
@@ -17,6 +19,16 @@ export function AccountProvider({ userId, Fallback, children }: PropsWithChildre
   useEffect(() => {
     if (!error) openAccountData(userId).then(setData, setError);
   }, [userId, error]);
+
+  // The phone may have moved to another time zone since it was last looked at.
+  useEffect(() => {
+    if (!data) return;
+    const recut = () =>
+      recutSummaries(data.store).catch((cause) => console.warn('Days were not recut', cause));
+    void recut();
+    const resumed = AppState.addEventListener('change', (status) => status === 'active' && recut());
+    return () => resumed.remove();
+  }, [data]);
 
   if (!data) return <Fallback error={error} onRetry={() => setError(null)} />;
   return (

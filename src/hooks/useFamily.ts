@@ -1,18 +1,21 @@
 import { useStore } from '@/context/account';
+import { useBaby } from '@/context/baby';
 import { useCloud } from '@/context/cloud';
+import type { Membership } from '@/lib/records';
 import { callServer } from '@/services/cloud/callServer';
 import { readBabies } from '@/services/family/babies';
 import { readFamily } from '@/services/family/members';
 import { files } from '@/services/files/files';
 import { eraseEntry } from '@/services/store';
 import { forgetBaby } from '@/services/sync/forget';
-import type { Membership } from '@/lib/records';
 import { useStoreQuery } from './useStoreQuery';
 
 export const useBabies = () => useStoreQuery(['family', 'babies'], readBabies);
 
 export const useFamily = (babyId: string) =>
   useStoreQuery(['family', 'members', babyId], (db) => readFamily(db, babyId));
+
+export const useOwnsBaby = () => useBaby().ownerId === useStore().userId;
 
 /** Changes that only the server can make. The phone follows at once, without waiting for sync. */
 export function useFamilyActions() {

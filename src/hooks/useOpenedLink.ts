@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useGlobalSearchParams } from 'expo-router';
 import { useCloud } from '@/context/cloud';
 import { linkFromParams, type LinkParams } from '@/services/auth/emailLinks';
 
-/** The emailed link that opened this screen, if one did. */
-export const useOpenedLink = () => linkFromParams(useCloud().auth, useLocalSearchParams<LinkParams>());
+/** The emailed link that opened the present route, if one did. */
+export const useOpenedLink = () => linkFromParams(useCloud().auth, useGlobalSearchParams<LinkParams>());

@@ -26,8 +26,6 @@ const password = z.string().min(1, t('account.form.passwordMissing'));
 const link = z.string().trim().min(1, t('account.form.linkMissing'));
 
 export const emailForm = z.object({ email });
-export const passwordForm = z.object({ password });
-export const linkForm = z.object({ link });
 export const displayNameForm = z.object({ displayName });
 export const linkSignInForm = z.object({ email, link });
 
@@ -42,6 +40,11 @@ export const newAccountForm = z.object({
     .min(MIN_PASSWORD_LENGTH, t('account.form.passwordShort', { length: MIN_PASSWORD_LENGTH })),
 });
 export type NewAccount = z.infer<typeof newAccountForm>;
+
+/** A fresh sign-in. An account that has only ever used links has no password. */
+export const proofForm = (by: 'password' | 'link') =>
+  z.object({ secret: { password, link }[by] }).transform(({ secret }) => ({ by, secret }));
+export type Proof = z.infer<ReturnType<typeof proofForm>>;
 
 // A code that cannot be right is refused here, where it costs none of the hour's tries.
 export const joinForm = z.object({

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { OtherWay } from '@/components/auth/OtherWay';
 import { BabySetupScreen } from '@/components/family/BabySetupScreen';
 import { JoinSheet } from '@/components/family/JoinSheet';
-import { AppFrame } from '@/components/shared';
+import { useAccountDeletion } from '@/components/settings/AccountDeletion';
+import { AppFrame, Button, Row } from '@/components/shared';
 import { t } from '@/locales';
 import { SetupSteps } from './SetupSteps';
 import { SignOutLink } from './SignOutLink';
@@ -22,9 +24,20 @@ export function FirstBabyScreen({ onAdded }: { onAdded: (babyId: string) => void
         }
         onAdded={onAdded}
       >
-        <SignOutLink />
+        <Row wrap style={styles.account}>
+          <SignOutLink />
+          <Button
+            small
+            variant="text"
+            tone="alert"
+            label={t('settings.deleteAccount.title')}
+            onPress={useAccountDeletion()}
+          />
+        </Row>
       </BabySetupScreen>
       {joining && <JoinSheet onClose={() => setJoining(false)} />}
     </AppFrame>
   );
 }
+
+const styles = StyleSheet.create({ account: { justifyContent: 'center' } });

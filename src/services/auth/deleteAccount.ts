@@ -1,19 +1,17 @@
 import { deleteUser, EmailAuthProvider, reauthenticateWithCredential, type Auth } from 'firebase/auth';
+import type { Proof } from '@/lib/accountForms';
 import { findLink, refuseLink } from './emailLinks';
 import { refuse } from './refusals';
 
-/** A fresh sign-in. An account that has only ever used links has no password. */
-export type Proof = { password: string } | { link: string };
-
 /** Deletes the sign-in. A Cloud Function then removes the account's documents and memberships. */
-export async function deleteAccount(auth: Auth, proof: Proof): Promise<void> {
+export async function deleteAccount(auth: Auth, { by, secret }: Proof): Promise<void> {
   await auth.authStateReady();
   const user = auth.currentUser;
-  if (!user?.email) return;
+  if (!user?.email) throw new Error('The sign-in has ended.');
   const credential =
-    'link' in proof
-      ? EmailAuthProvider.credentialWithLink(user.email, findLink(proof.link))
-      : EmailAuthProvider.credential(user.email, proof.password);
+    by === 'link'
+      ? EmailAuthProvider.credentialWithLink(user.email, findLink(secret))
+      : EmailAuthProvider.credential(user.email, secret);
   await reauthenticateWithCredential(user, credential).catch(refuseLink);
   await deleteUser(user).catch(refuse);
 }

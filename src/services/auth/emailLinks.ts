@@ -13,7 +13,7 @@ import { linkTarget } from './linkTarget';
 import { hasCode, refuse } from './refusals';
 
 /** The screen that a link opens, by what it was sent for. */
-const LINK_ROUTES = { signIn: '/sign-in-link', deleteAccount: '/settings/delete-account' };
+export const LINK_ROUTES = { signIn: '/sign-in-link', deleteAccount: '/settings' };
 
 // Firebase wants the address again with the link, and the app may have been closed in between.
 const SENT_TO = 'pipit.linkSentTo';

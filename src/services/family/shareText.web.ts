@@ -1,0 +1,5 @@
+/** Few desktop browsers have a share sheet, so the text goes to the clipboard. */
+export async function shareText(message: string): Promise<'offered' | 'copied'> {
+  await navigator.clipboard.writeText(message);
+  return 'copied';
+}
