@@ -1,4 +1,5 @@
-import { MINUTE } from '../days';
+import { dayOf, daysBetween, MINUTE, type Day } from '../days';
+import type { Feed } from '../records';
 
 /** The points that a full volume and a full flow give. */
 export const VOLUME_POINTS = 60;
@@ -43,3 +44,14 @@ export function scoreFeed({ suckedMl, avgFlowMlMin, durationMs, ageDays }: Score
     flowPoints,
   };
 }
+
+/** A feed's score at the baby's age on the day that it starts. */
+export const scoreOf = (
+  feed: Pick<Feed, 'startAt' | 'endAt' | 'suckedMl' | 'avgFlowMlMin'>,
+  birthDate: Day,
+) =>
+  scoreFeed({
+    ...feed,
+    durationMs: feed.endAt - feed.startAt,
+    ageDays: daysBetween(birthDate, dayOf(feed.startAt)),
+  });

@@ -1,7 +1,7 @@
 import { max, mean } from 'd3-array';
-import { dayOf, daysBetween, SECOND, type Day } from '../days';
+import { SECOND, type Day } from '../days';
 import { roundTo } from '../units';
-import { scoreFeed } from './score';
+import { scoreOf } from './score';
 import type { Spell } from './spells';
 import { hasLevel, suckedVolume } from './volume';
 
@@ -18,7 +18,6 @@ export function sessionFigures(spell: Spell, birthDate: Day) {
   const [startAt, endAt] = [spell.firstTs * SECOND, endTs * SECOND];
   const suckedMl = suckedVolume(spell.points, endTs);
   const avgFlowMlMin = tidy(mean(points, (point) => point.flowMlMin));
-  const ageDays = daysBetween(birthDate, dayOf(startAt));
   return {
     startAt,
     endAt,
@@ -27,6 +26,6 @@ export function sessionFigures(spell: Spell, birthDate: Day) {
     avgFlowMlMin,
     peakFlowMlMin: max(points, (point) => point.flowMlMin) ?? null,
     liquidTempC: tidy(mean(points, (point) => point.tempC)),
-    score: scoreFeed({ suckedMl, avgFlowMlMin, durationMs: endAt - startAt, ageDays })?.score ?? null,
+    score: scoreOf({ startAt, endAt, suckedMl, avgFlowMlMin }, birthDate)?.score ?? null,
   };
 }

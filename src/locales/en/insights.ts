@@ -10,8 +10,7 @@ export const insights = {
   timelineSummary: 'Timeline of the day. {{parts}}.',
   stretches_one: '{{kind}} once, for {{longest}} from {{time}}',
   stretches_other: '{{kind}} {{count}} times, longest {{longest}} from {{time}}',
-  method:
-    'Each minute counts once. Feeding comes before sleeping, and playing is the rest of the time that the body sensor was on.',
+  method: 'A minute counts once: as feeding, else as sleeping, else as playing if the body sensor was on.',
   empty: {
     title: 'Nothing tracked on this day',
     titleToday: 'Nothing tracked yet today',

@@ -1,12 +1,12 @@
 import { and, eq, gte, isNull, or } from 'drizzle-orm';
 import { eventsFor, overlaps, RUN_BREAK_SECONDS, traceEpisodes } from '@/lib/alerts';
 import { SECOND } from '@/lib/days';
-import { alertEvents } from '@/lib/records';
+import { alertEvents, type AlertEvent } from '@/lib/records';
 import { METRICS, type Sample } from '@/lib/samples';
-import { replaceDerived, type Scope } from '../ingest/derived';
-import { readStreamSince } from '../ingest/samples';
+import { lacksSamples, replaceDerived, type Scope } from '../ingest/derived';
+import { newestSampleTs, readStreamSince } from '../ingest/samples';
 import type { Stream } from '../ingest/streams';
-import type { Tx } from '../store';
+import { saveRecord, type Tx } from '../store';
 import { selectAlerts } from './events';
 import { applyLimitsFrom, noteLimits } from './limits';
 
@@ -19,28 +19,47 @@ function liveSince(samples: Sample[], live: ReadonlySet<number>): number {
   return samples[first]?.ts ?? Infinity;
 }
 
+const endEvent = (tx: Tx, event: AlertEvent, at: number) =>
+  saveRecord(tx, 'alertEvent', { ...event, endedAt: event.endedAt ?? Math.max(at, event.firedAt) });
+
+/** Ends this member's open events whose rule has been switched off since, and all those of an `unpaired` sensor. */
+export async function endAlerts(tx: Tx, babyId: string, unpaired: string | null = null): Promise<void> {
+  const history = await noteLimits(tx, babyId);
+  for (const event of await selectAlerts(tx.db, isNull(alertEvents.endedAt))) {
+    if (event.babyId !== babyId || event.ownerId !== tx.userId) continue;
+    const off = history.find(
+      ({ metric, enabled, since }) => metric === event.metric && !enabled && since * SECOND > event.startAt,
+    );
+    if (off) await endEvent(tx, event, off.since * SECOND);
+    else if (event.sensorId === unpaired)
+      await endEvent(tx, event, ((await newestSampleTs(tx.db, babyId)) ?? 0) * SECOND);
+  }
+}
+
 /** Traces again every event that is open or that samples from `from` on could touch. `live` holds seqs. */
 export async function deriveAlerts(
   tx: Tx,
   stream: Stream,
-  { from, now, ended }: Scope,
-  live: ReadonlySet<number> = new Set(),
+  { from, now }: Scope,
+  live: ReadonlySet<number>,
 ): Promise<void> {
   const { sensorId, babyId } = stream;
   const noted = await noteLimits(tx, babyId);
   const edge = from - RUN_BREAK;
   const reachesEdge = or(isNull(alertEvents.endedAt), gte(alertEvents.endedAt, edge));
-  const earlier = await selectAlerts(tx.db, and(eq(alertEvents.sensorId, sensorId), reachesEdge));
-  const start = Math.min(from, ...earlier.map((event) => event.startAt)) - RUN_BREAK;
+  const stored = await selectAlerts(tx.db, and(eq(alertEvents.sensorId, sensorId), reachesEdge));
+  const start = Math.min(from, ...stored.map((event) => event.startAt)) - RUN_BREAK;
   const samples = await readStreamSince(tx.db, stream, start);
   const history = await applyLimitsFrom(tx, babyId, noted, liveSince(samples, live));
 
-  const episodes = METRICS.flatMap((metric) => traceEpisodes(samples, history, metric))
-    // Any other is settled history, and may have begun before these samples.
-    .filter(
-      (episode) => episode.openedTs * SECOND >= from || earlier.some((event) => overlaps(event, episode)),
-    )
-    .map((episode) => (ended ? { ...episode, endedTs: episode.endedTs ?? samples.at(-1)!.ts } : episode));
+  const untraceable = stored.filter((event) => lacksSamples(event, samples));
+  for (const event of untraceable) await endEvent(tx, event, from);
+  const earlier = stored.filter((event) => !untraceable.includes(event));
+
+  // Any other episode is settled history, and may have begun before these samples.
+  const episodes = METRICS.flatMap((metric) => traceEpisodes(samples, history, metric)).filter(
+    (episode) => episode.openedTs * SECOND >= from || stored.some((event) => overlaps(event, episode)),
+  );
   await replaceDerived(
     tx,
     'alertEvent',

@@ -1,12 +1,9 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
 import { isSameLimit, type Limits } from '@/lib/alerts';
-import { alertRuleId, sensors } from '@/lib/records';
+import { alertRuleId } from '@/lib/records';
 import { METRICS } from '@/lib/samples';
-import { whatIsGoingOn } from '../ingest/derived';
 import { saveRecord, type Tx } from '../store';
-import { streams } from '../store/tables/samples';
-import { deriveAlerts } from './derive';
-import { limitsInForce, noteLimits } from './limits';
+import { endAlerts } from './derive';
+import { limitsInForce } from './limits';
 
 /** Puts these limits in force for every member. One that is unchanged stays with whoever set it. */
 export async function saveLimits(tx: Tx, babyId: string, limits: Partial<Limits>): Promise<void> {
@@ -19,12 +16,5 @@ export async function saveLimits(tx: Tx, babyId: string, limits: Partial<Limits>
     const id = alertRuleId(babyId, metric, tx.userId);
     await saveRecord({ ...tx, now }, 'alertRule', { ...limit, id, babyId, metric }, { restamp: true });
   }
-  await noteLimits(tx, babyId);
-
-  const ownStreams = await tx.db
-    .select(getTableColumns(streams))
-    .from(streams)
-    .innerJoin(sensors, eq(sensors.id, streams.sensorId))
-    .where(and(eq(sensors.babyId, babyId), eq(sensors.ownerId, tx.userId), eq(sensors.kind, 'body')));
-  for (const stream of ownStreams) await deriveAlerts(tx, stream, whatIsGoingOn(tx.now));
+  await endAlerts(tx, babyId);
 }

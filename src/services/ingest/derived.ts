@@ -1,20 +1,17 @@
+import { SECOND } from '@/lib/days';
 import type { Draft } from '@/lib/records';
+import type { Sample } from '@/lib/samples';
 import { removeRecord, saveRecord, type Tx } from '../store';
 
 /** What a derivation is about: the stream from `from` (ms) on, as it stands at `now`. */
 export interface Scope {
   from: number;
   now: number;
-  /** No more packets will come, so nothing is left going on. */
-  ended: boolean;
 }
 
-/** No packet is new, so only what is going on can change. */
-export const whatIsGoingOn = (now: number, ended = false): Scope => ({
-  from: Number.MAX_SAFE_INTEGER,
-  now,
-  ended,
-});
+/** A record that came from the account's other phone can be here before its samples, and must outlast that. */
+export const lacksSamples = (record: { startAt: number }, samples: Sample[]) =>
+  !samples.some(({ ts }) => ts * SECOND === record.startAt);
 
 /** Makes a stretch of derived records say what the packets now say. Those that no longer follow are withdrawn. */
 export async function replaceDerived<K extends 'sleep' | 'alertEvent'>(

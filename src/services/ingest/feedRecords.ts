@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { SECOND } from '@/lib/days';
-import { mergeFlows, packFlow, unpackFlow, type FlowPoint } from '@/lib/feeding';
-import type { Feed, Flow } from '@/lib/records';
+import { mergeFlows, packFlow, scoreOf, unpackFlow, type FlowPoint } from '@/lib/feeding';
+import { feeds, type Baby, type Feed, type Flow } from '@/lib/records';
 import { findRecord, removeRecord, saveRecord, type Db, type Tx } from '../store';
 import { bottleSpells } from '../store/tables/samples';
 
@@ -30,4 +30,13 @@ export async function deleteFeed(tx: Tx, { id }: Pick<Feed, 'id'>): Promise<Dele
 export async function restoreFeed(tx: Tx, { feed, flow }: DeletedFeed): Promise<void> {
   if (feed) await saveRecord(tx, 'feed', feed);
   if (flow) await saveRecord(tx, 'flow', flow);
+}
+
+/** A score rests on the baby's age, so a corrected birth date scores this member's bottle feeds again. */
+export async function rescoreFeeds(tx: Tx, { id, birthDate }: Pick<Baby, 'id' | 'birthDate'>): Promise<void> {
+  const scored = and(eq(feeds.babyId, id), eq(feeds.ownerId, tx.userId), isNotNull(feeds.sensorId));
+  for (const feed of await tx.db.select().from(feeds).where(scored)) {
+    const score = scoreOf(feed, birthDate)?.score ?? null;
+    if (score !== feed.score) await saveRecord(tx, 'feed', { ...feed, score });
+  }
 }

@@ -15,7 +15,6 @@ import {
 import { feeds, flows, isTombstone } from '@/lib/records';
 import { findEntry, findRecord, removeRecord, saveRecord, type Db, type Tx } from '../store';
 import { bottleSpells } from '../store/tables/samples';
-import type { Scope } from './derived';
 import type { Stream } from './streams';
 
 /** The last second heard of a feed that is on record as going on. */
@@ -61,12 +60,7 @@ async function saveFeed(tx: Tx, { sensorId, babyId }: Stream, id: string, spell:
 }
 
 /** Cuts the stream again around new points, and around a feed that is going on, and updates its feeds. */
-export async function deriveFeeds(
-  tx: Tx,
-  stream: Stream,
-  fresh: FlowPoint[],
-  { now, ended }: Omit<Scope, 'from'>,
-): Promise<void> {
+export async function deriveFeeds(tx: Tx, stream: Stream, fresh: FlowPoint[], now: number): Promise<void> {
   const { db } = tx;
   const { sensorKey, sensorId, babyId } = stream;
   const times = [fresh[0]?.ts, fresh.at(-1)?.ts, await ongoingFeedTs(db, stream)].filter(
@@ -95,7 +89,7 @@ export async function deriveFeeds(
 
   for (const spell of cutSpells(mergeFlows([...stored.map(unpackFlow), fresh]), idleAtFirst)) {
     const { isSession, firstTs, lastTs } = spell;
-    const ongoing = isSession && !ended && Math.max(now / SECOND, lastTs) < closingTs(spell);
+    const ongoing = isSession && Math.max(now / SECOND, lastTs) < closingTs(spell);
     const parts = before.filter((part) => part.spell.firstTs <= lastTs && part.spell.lastTs >= firstTs);
     const id = `${sensorId}_${firstTs}`;
     const dismissed =

@@ -1,5 +1,5 @@
 export { readActivity } from './activity';
-export { deleteFeed, readFlow, restoreFeed, type DeletedFeed } from './feedRecords';
+export { deleteFeed, readFlow, rescoreFeeds, restoreFeed, type DeletedFeed } from './feedRecords';
 export { ingestPackets, settle, type Ingested } from './packets';
 export { placeSamples } from './pulled';
 export { backfillFrom } from './runs';

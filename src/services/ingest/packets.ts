@@ -3,24 +3,23 @@ import { SECOND } from '@/lib/days';
 import { flowPointOf } from '@/lib/feeding';
 import {
   admit,
-  BASE_STEP,
   PERIOD,
   sampleOf,
   secondOf,
   showsWrongClock,
   type BodyPacket,
-  type Mark,
   type Packet,
 } from '@/lib/packets';
-import { deriveAlerts } from '../alerts/derive';
+import { deriveAlerts, endAlerts } from '../alerts/derive';
 import { enqueue, findRecord, type Tx } from '../store';
 import { summarizeSamples } from '../summaries';
-import { whatIsGoingOn } from './derived';
 import { deriveFeeds } from './feeds';
 import { readRunsNear, saveRuns } from './runs';
-import { blockOf, insertSamples, readSamples, sampleBlockId } from './samples';
+import { blockOf, insertSamples, sampleBlockId } from './samples';
 import { deriveSleeps } from './sleeps';
 import { findStream, openStream, type Stream } from './streams';
+
+const END_OF_TIME = Number.MAX_SAFE_INTEGER;
 
 export interface Ingested {
   /** How many of the packets were new. */
@@ -31,26 +30,16 @@ export interface Ingested {
   clockWrong: boolean;
 }
 
-/** When another member pairs the same sensor, it sends again a day that the baby already has. */
-async function notHeardElsewhere({ db }: Tx, babyId: string, packets: BodyPacket[]): Promise<BodyPacket[]> {
-  const backfilled = packets.filter((packet) => packet.heardAt === undefined);
-  if (!backfilled[0]) return packets;
-  const key = ({ seq, ts }: Mark) => `${seq % BASE_STEP} ${ts}`;
-  const stored = await readSamples(db, babyId, backfilled[0].ts * SECOND, backfilled.at(-1)!.ts * SECOND + 1);
-  const known = new Set(stored.map(key));
-  return known.size === 0 ? packets : packets.filter((packet) => !known.has(key(packet)));
-}
-
 async function storeBodyPackets(tx: Tx, stream: Stream, packets: BodyPacket[], now: number): Promise<void> {
   const { sensorId, babyId } = stream;
-  const fresh = (await notHeardElsewhere(tx, babyId, packets)).map(sampleOf);
+  const fresh = packets.map(sampleOf);
   if (!fresh[0]) return;
   await insertSamples(tx, stream, fresh);
   await summarizeSamples(tx, babyId, fresh);
   for (const seq of new Map(fresh.map(({ seq }) => [blockOf(seq), seq])).values()) {
     await enqueue(tx, 'sampleBlock', sampleBlockId(sensorId, seq), babyId);
   }
-  const scope = { from: fresh[0].ts * SECOND, now, ended: false };
+  const scope = { from: fresh[0].ts * SECOND, now };
   const live = packets.filter((packet) => packet.heardAt !== undefined);
   await deriveAlerts(tx, stream, scope, new Set(live.map((packet) => packet.seq)));
   await deriveSleeps(tx, stream, scope);
@@ -87,14 +76,15 @@ export async function ingestPackets(
     );
   } else if (fresh.length > 0) {
     const points = fresh.filter((packet) => packet.kind === 'bottle').map(flowPointOf);
-    await deriveFeeds(tx, stream, points, { now, ended: false });
+    await deriveFeeds(tx, stream, points, now);
   }
   return { stored: fresh.length, gap, clockWrong: fresh.length > 0 && packets.some(showsWrongClock) };
 }
 
 /**
  * Ends what no packet will end: a feed or sleep whose time has run out, an event whose rule is off, and a
- * feed whose bottle has disconnected. Unpairing ends everything.
+ * feed whose bottle has disconnected. Unpairing ends everything. Only the phone that hears
+ * the sensor can tell that time has run out.
  */
 export async function settle(
   tx: Tx,
@@ -103,9 +93,10 @@ export async function settle(
 ): Promise<void> {
   const sensor = await findRecord(tx.db, 'sensor', sensorId);
   const stream = await findStream(tx.db, sensorId);
-  if (!stream || sensor?.ownerId !== tx.userId) return;
-  if (sensor.kind === 'bottle') return deriveFeeds(tx, stream, [], { now: tx.now, ended: cause !== 'clock' });
-  const scope = whatIsGoingOn(tx.now, cause === 'unpair');
-  await deriveAlerts(tx, stream, scope);
-  await deriveSleeps(tx, stream, scope);
+  if (sensor?.ownerId !== tx.userId) return;
+  if (sensor.kind === 'bottle')
+    return stream && deriveFeeds(tx, stream, [], cause === 'clock' ? tx.now : END_OF_TIME);
+  await endAlerts(tx, sensor.babyId, cause === 'unpair' ? sensorId : null);
+  if (stream)
+    await deriveSleeps(tx, stream, { from: END_OF_TIME, now: cause === 'unpair' ? END_OF_TIME : tx.now });
 }

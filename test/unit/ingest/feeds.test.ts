@@ -1,5 +1,5 @@
 import { expectedMl, packFlow, scoreFeed, unpackFlow } from '@/lib/feeding';
-import { deleteFeed, readFlow, restoreFeed } from '@/services/ingest';
+import { deleteFeed, readFlow, rescoreFeeds, restoreFeed } from '@/services/ingest';
 import { findEntry, findRecord, placeEntry } from '@/services/store';
 import { at, bottlePackets, drinking, openNursery, resting } from '../../support/nursery';
 
@@ -48,6 +48,12 @@ describe('the score', () => {
       }
     }
     expect(wrong).toEqual([]);
+  });
+
+  test('follows a corrected birth date', async () => {
+    await feedsFrom(drinking(120, 50, 525));
+    await phone.store.write((tx) => rescoreFeeds(tx, { id: phone.babyId, birthDate: '2026-05-05' }));
+    expect(await phone.feeds()).toMatchObject([{ score: 60 }]);
   });
 
   test('expects 20 ml at birth and 150 ml at most', () => {
