@@ -113,7 +113,7 @@ export function TodayHeader() {
 
 const styles = StyleSheet.create({
   // The switcher's touch target is taller than its text.
-  name: { marginVertical: -4, columnGap: 2 },
+  name: { marginVertical: -4, columnGap: space.xs },
   age: { paddingTop: space.xs },
   sensors: { minHeight: typography.caption.lineHeight },
 });
