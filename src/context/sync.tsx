@@ -1,14 +1,11 @@
 import { createContext, useMemo, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
-import { accountKnown as knownMark, type Sync } from '@/services/sync/engine';
+import type { Sync } from '@/services/sync/engine';
 import { syncOf } from '@/services/sync/phoneSync';
 import { useStore } from './account';
 import { useCloud } from './cloud';
 import { useRequired } from './required';
-import { useStoreQuery } from './storeQueries';
 
 interface SyncState extends Pick<Sync, 'ensureRange'> {
-  /** This phone has at some time fetched the account's user, memberships and babies. */
-  accountKnown: boolean;
   /** There is no network, or the server does not answer. */
   offline: boolean;
 }
@@ -22,7 +19,6 @@ export function SyncProvider({ children }: PropsWithChildren) {
   const cloud = useCloud();
   const [{ onStatus, isOffline, ensureRange }] = useState(() => syncOf(store, cloud));
   const offline = useSyncExternalStore(onStatus, isOffline);
-  const accountKnown = useStoreQuery(['accountKnown'], knownMark.read).data === true;
-  const state = useMemo(() => ({ accountKnown, offline, ensureRange }), [accountKnown, offline, ensureRange]);
+  const state = useMemo(() => ({ offline, ensureRange }), [offline, ensureRange]);
   return <SyncContext value={state}>{children}</SyncContext>;
 }

@@ -20,8 +20,8 @@ function perform(firestore, attempt) {
 }
 
 /** A project that holds the stored documents, and holds them again after each attempt. */
-export async function openAttempts(projectId) {
-  const project = await openFirestoreProject(projectId);
+export async function openAttempts() {
+  const project = await openFirestoreProject();
   const connections = new Map(Object.values(PEOPLE).map((userId) => [userId, project.connect(userId)]));
   await project.put(STORED);
 

@@ -31,7 +31,7 @@ async function firstToFail(project, attempts) {
 }
 
 async function main() {
-  const project = await openAttempts('demo-pipit-loosened');
+  const project = await openAttempts();
   const lines = RULES.split('\n');
   const counts = { loosened: 0, unnoticed: 0 };
   let heading = '';

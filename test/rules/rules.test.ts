@@ -4,7 +4,7 @@ import { MATRIX } from './matrix';
 import { OWNERSHIP } from './ownership';
 
 let project;
-beforeAll(async () => (project = await openAttempts('demo-pipit-rules')));
+beforeAll(async () => (project = await openAttempts()));
 afterAll(() => project.close());
 
 describe.each([

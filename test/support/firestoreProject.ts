@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
@@ -6,12 +7,12 @@ import { EMULATORS } from '../../dev/emulatorSettings';
 export const RULES = readFileSync('firestore.rules', 'utf8');
 
 /** An empty project of a test's own on the Firestore emulator, with no functions to react to its writes. */
-export async function openFirestoreProject(projectId) {
+export async function openFirestoreProject() {
+  const projectId = `demo-${randomUUID()}`;
   const withRules = (rules) =>
     initializeTestEnvironment({ projectId, firestore: { ...EMULATORS.firestore, rules } });
   setLogLevel('silent');
   const environment = await withRules(RULES);
-  await environment.clearFirestore();
   return {
     /** A new connection as that user, or as someone signed out. */
     connect: (userId) =>

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { memberships, membershipShape } from '@/lib/records';
 import { collectionPath, documentPath, type CloudKind } from '@/lib/records/cloud';
-import { placeEntry } from '../store';
+import { findEntry, placeEntry } from '../store';
 import { adoptIfLatest, versionOf } from './adopt';
 import { followBaby } from './baby';
 import type { SyncContext } from './context';
@@ -43,7 +43,10 @@ export function followAccount(context: SyncContext, { onKnown, onReach }: Accoun
 
   async function takeUser([document]: CloudDocument[]) {
     const version = document && versionOf('user', null, document);
-    if (version) await store.write((tx) => adoptIfLatest(tx, files, version));
+    if (version)
+      await store.write(async (tx) =>
+        adoptIfLatest(tx, files, version, await findEntry(tx.db, 'user', userId)),
+      );
     answered.add('user');
     onAnswer();
   }

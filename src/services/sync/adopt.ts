@@ -3,7 +3,7 @@ import isEqual from 'lodash.isequal';
 import { babyIdOf, isTombstone, type Entry, type Kind } from '@/lib/records';
 import { parseEntry } from '@/lib/records/cloud';
 import { photoPath, reportFolder, type Files } from '../files/paths';
-import { findEntry, placeEntry, type Tx } from '../store';
+import { insertEntry, placeEntry, type Tx } from '../store';
 import { outbox } from '../store/tables/outbox';
 import type { CloudDocument } from './server';
 import { keepUnsaved, losesTyping } from './unsaved';
@@ -27,13 +27,17 @@ export function fileOf(userId: string, kind: Kind, entry: Entry): string | null 
   return kind === 'report' ? reportFolder(userId, filed) : null;
 }
 
-/** Puts the server's version in place of this phone's. Says whether that undid an edit which was still queued. */
-export async function adopt(tx: Tx, files: Files, { kind, entry, jpeg }: Version): Promise<boolean> {
-  // The file changes before the commit, so that a kill in between has the document pulled again.
-  const file = fileOf(tx.userId, kind, entry);
+/** Runs before the commit, so that a kill in between has the document pulled again. */
+async function placeFile({ userId }: Tx, files: Files, { kind, entry, jpeg }: Version): Promise<void> {
+  const file = fileOf(userId, kind, entry);
   if (file && isTombstone(entry)) await files.remove(file);
   else if (file && ArrayBuffer.isView(jpeg)) await files.write(file, jpeg as Uint8Array);
+}
 
+/** Puts the server's version in place of this phone's. Says whether that undid an edit which was still queued. */
+export async function adopt(tx: Tx, files: Files, version: Version): Promise<boolean> {
+  const { kind, entry } = version;
+  await placeFile(tx, files, version);
   await placeEntry(tx, kind, entry);
   const unqueued = await tx.db
     .delete(outbox)
@@ -43,10 +47,18 @@ export async function adopt(tx: Tx, files: Files, { kind, entry, jpeg }: Version
 }
 
 /** The latest `updatedAt` wins. In a tie the server's version does, since the rules keep the first that came. */
-export async function adoptIfLatest(tx: Tx, files: Files, version: Version): Promise<void> {
+export async function adoptIfLatest(
+  tx: Tx,
+  files: Files,
+  version: Version,
+  mine: Entry | null,
+): Promise<void> {
   const { kind, entry } = version;
-  const mine = await findEntry(tx.db, kind, entry.id);
-  if (mine?.ownerId === entry.ownerId && (mine.updatedAt > entry.updatedAt || isEqual(mine, entry))) return;
+  if (!mine) {
+    await placeFile(tx, files, version);
+    return insertEntry(tx, kind, entry);
+  }
+  if (mine.ownerId === entry.ownerId && (mine.updatedAt > entry.updatedAt || isEqual(mine, entry))) return;
   const undidEdit = await adopt(tx, files, version);
-  if (mine && undidEdit && losesTyping(mine, entry)) await keepUnsaved(tx, kind, mine, 'overtaken');
+  if (undidEdit && losesTyping(mine, entry)) await keepUnsaved(tx, kind, mine, 'overtaken');
 }

@@ -1,8 +1,9 @@
 import { and, eq, notInArray } from 'drizzle-orm';
 import { membershipId, memberships, type Kind } from '@/lib/records';
 import { collectionPath, documentPath, type CloudKind } from '@/lib/records/cloud';
+import type { Cursor } from '../store/tables/sync';
 import { followChanges } from './changes';
-import { FIRST_PAGES } from './collections';
+import { FOR_LATER, FOR_TODAY, type PulledKind } from './collections';
 import type { BabyContext } from './context';
 import { readCursors } from './cursors';
 import { fetchFirstPage, fetchHistory } from './history';
@@ -36,14 +37,13 @@ export async function followBaby(context: BabyContext, onCurrent: (kind: CloudKi
   void scope.persist(() => followMembers(context));
 
   const stored = await scope.persist(() => store.read((db) => readCursors(db, babyId)));
-  for (const kinds of FIRST_PAGES) {
-    const started = kinds.map(async (kind) => {
-      const cursor =
-        stored.find((each) => each.kind === kind) ??
-        (await scope.persist(() => fetchFirstPage(context, kind)));
-      void followChanges(context, cursor, () => onCurrent(kind));
-    });
-    await Promise.all(started);
-  }
+  const cursorOf = async (kind: PulledKind) =>
+    stored.find((cursor) => cursor.kind === kind) ?? scope.persist(() => fetchFirstPage(context, kind));
+  const listen = (cursor: Cursor) => void followChanges(context, cursor, () => onCurrent(cursor.kind));
+
+  const today: Cursor[] = [];
+  for (const kinds of FOR_TODAY) today.push(...(await Promise.all(kinds.map(cursorOf))));
+  today.forEach(listen);
+  await Promise.all(FOR_LATER.map((kind) => cursorOf(kind).then(listen)));
   await scope.persist(() => fetchHistory(context));
 }

@@ -27,14 +27,17 @@ export const PAGING: Record<PulledKind, Paging> = {
 };
 
 /**
- * The order of a new member's first pages. Today's screen comes first, and its readings after the records
- * whose progress they carry. Acknowledgements precede events, so that one already answered does not ring.
+ * The order of a new member's first pages for today's screen. Readings come after the records whose progress
+ * they carry, and acknowledgements before events, so that one already answered does not ring.
  */
-export const FIRST_PAGES: PulledKind[][] = [
+export const FOR_TODAY: PulledKind[][] = [
   ['sensor', 'alertRule', 'acknowledgement'],
   ['alertEvent', 'feed', 'sleep'],
   ['sampleBlock'],
-  ['measurement', 'note', 'report', 'flow', 'photo'],
 ];
 
-export const REPORTED_KINDS = FIRST_PAGES.flat().filter((kind) => PAGING[kind].need !== 'none');
+const PULLED_KINDS = Object.keys(PAGING) as PulledKind[];
+
+export const FOR_LATER = PULLED_KINDS.filter((kind) => !FOR_TODAY.flat().includes(kind));
+
+export const REPORTED_KINDS = PULLED_KINDS.filter((kind) => PAGING[kind].need !== 'none');

@@ -1,7 +1,8 @@
-import { membershipId } from '@/lib/records';
+import { eq } from 'drizzle-orm';
+import { membershipId, memberships } from '@/lib/records';
 import type { Clock } from '../clock';
 import type { Files } from '../files/paths';
-import { findRecord, type Db, type Store, type Tx } from '../store';
+import type { Db, Store, Tx } from '../store';
 import type { Scope } from './scope';
 import type { SyncServer } from './server';
 
@@ -24,7 +25,7 @@ export interface BabyContext extends SyncContext {
 }
 
 export const isMember = async (db: Db, babyId: string, userId: string) =>
-  (await findRecord(db, 'membership', membershipId(babyId, userId))) !== null;
+  (await db.$count(memberships, eq(memberships.id, membershipId(babyId, userId)))) > 0;
 
 /** Stores something pulled, unless the phone has forgotten the baby while it was on its way. */
 export function writePulled({ store, scope, babyId }: BabyContext, job: (tx: Tx) => PromiseLike<unknown>) {

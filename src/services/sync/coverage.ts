@@ -1,6 +1,5 @@
-import { and, eq, ne } from 'drizzle-orm';
 import { MINUTE, type Span } from '@/lib/days';
-import { sensors } from '@/lib/records';
+import { addressOf, readPairedSensors } from '../monitor/pairing';
 import type { Db } from '../store';
 import { PAGING, REPORTED_KINDS } from './collections';
 import { isMember } from './context';
@@ -34,10 +33,9 @@ export async function holdsSpan(db: Db, { userId, babyId, span, now, live }: Que
   const heardSince = Math.min(span.endAt, now - JUST_NOW);
   if (cursors.some(({ since }) => since >= heardSince)) return true;
   // Out of reach, only the phone that the sensors talk to knows that it has missed no readings.
-  const readElsewhere = and(
-    eq(sensors.babyId, babyId),
-    ne(sensors.state, 'unpaired'),
-    ne(sensors.ownerId, userId),
-  );
-  return (await db.$count(sensors, readElsewhere)) === 0;
+  for (const sensor of await readPairedSensors(db)) {
+    const hasSentReadings = sensor.babyId === babyId && sensor.state !== 'connecting';
+    if (hasSentReadings && (await addressOf(sensor).read(db)) === null) return false;
+  }
+  return true;
 }

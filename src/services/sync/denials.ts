@@ -20,7 +20,7 @@ async function settle(tx: Tx, { files }: SyncContext, row: QueueRow, document: C
   if (!mine) return unqueue(tx, [row]);
   const theirs = document && versionOf(kind, row.babyId, document);
   if (theirs && theirs.entry.ownerId === mine.ownerId && theirs.entry.updatedAt >= mine.updatedAt) {
-    await adoptIfLatest(tx, files, theirs);
+    await adoptIfLatest(tx, files, theirs, mine);
     return unqueue(tx, [row]);
   }
   // Undoing the making of a user or a baby would take everything else with it.

@@ -3,7 +3,7 @@ import { SECOND } from '@/lib/days';
 import { babyIdOf } from '@/lib/records';
 import type { CloudKind } from '@/lib/records/cloud';
 import { placeSamples } from '../ingest';
-import { findRecord, type Tx } from '../store';
+import { findEntries, findRecord, type Tx } from '../store';
 import { adoptIfLatest, versionOf } from './adopt';
 import { writePulled, type BabyContext } from './context';
 import { unpackBlock } from './sampleBlocks';
@@ -30,7 +30,7 @@ async function placeBlocks(
       const isTheirs = [known, rider.entry].every(
         (each) => each.ownerId === ownerId && babyIdOf(each) === babyId,
       );
-      if (isTheirs) await adoptIfLatest(tx, files, rider);
+      if (isTheirs) await adoptIfLatest(tx, files, rider, known);
     }
   }
 }
@@ -42,9 +42,14 @@ async function placeTurn(
   documents: CloudDocument[],
 ): Promise<void> {
   if (kind === 'sampleBlock') return placeBlocks(tx, context, documents);
+  const stored = await findEntries(
+    tx.db,
+    kind,
+    documents.map(({ id }) => id),
+  );
   for (const document of documents) {
     const version = versionOf(kind, context.babyId, document);
-    if (version) await adoptIfLatest(tx, context.files, version);
+    if (version) await adoptIfLatest(tx, context.files, version, stored.get(document.id) ?? null);
   }
 }
 
@@ -64,7 +69,7 @@ export async function placeDocuments(
     const turn = waiting.splice(0, kind === 'sampleBlock' ? BLOCKS_A_TURN : RECORDS_A_TURN);
     const startedAt = clock.now();
     await writePulled(context, async (tx) => {
-      await placeTurn(tx, context, kind, turn);
+      if (turn.length > 0) await placeTurn(tx, context, kind, turn);
       if (waiting.length === 0) await finish?.(tx);
     });
     if (waiting.length === 0) return;
