@@ -38,7 +38,7 @@ const MAX_UINT32 = 2 ** 32 - 1;
 const NO_HEART_RATE = 255;
 
 /** What a sensor can truly measure, however alarming. Anything else is a missing reading. */
-export const POSSIBLE = {
+const POSSIBLE = {
   hr: [1, 350],
   skinTempC: [10, 50],
   spo2: [1, 100],

@@ -13,8 +13,13 @@ export interface StageSpan extends Span {
 }
 
 export function countStages(stages: string): StageMinutes {
-  const count = (stage: Stage) => stages.split(STAGE_LETTERS.charAt(STAGES.indexOf(stage))).length - 1;
-  return { awakeMin: count('awake'), lightMin: count('light'), deepMin: count('deep'), remMin: count('rem') };
+  const count = (otherLetters: RegExp) => stages.replace(otherLetters, '').length;
+  return {
+    awakeMin: count(/[^a]+/g),
+    lightMin: count(/[^l]+/g),
+    deepMin: count(/[^d]+/g),
+    remMin: count(/[^r]+/g),
+  };
 }
 
 /** Each unbroken time in one stage. Minutes without a stage are in none. */

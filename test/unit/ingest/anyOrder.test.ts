@@ -80,11 +80,15 @@ const schedules = fc.array(
   { minLength: 2, maxLength: 14, size: 'max' },
 );
 
-async function outcomeOf(batches) {
+const CHANGING_LIMITS = [
+  [at('00:40'), 'heartRate', { low: 100, high: 160 }],
+  [at('01:00'), 'position', { enabled: false }],
+  [at('01:10'), 'position', { enabled: true }],
+];
+
+async function outcomeOf(batches, limits = []) {
   const phone = await openNursery();
-  await phone.setLimit(at('00:40'), 'heartRate', { low: 100, high: 160 });
-  await phone.setLimit(at('01:00'), 'position', { enabled: false });
-  await phone.setLimit(at('01:10'), 'position', { enabled: true });
+  for (const change of limits) await phone.setLimit(...change);
   phone.store.clock.now += 100 * HOUR;
   let stored = 0;
   for (const batch of batches) stored += (await phone.backfill(batch)).stored;
@@ -105,10 +109,25 @@ test.each([BODY, BOTTLE])(
   (sensor) =>
     fc.assert(
       fc.asyncProperty(streams(sensor), schedules, async (packets, cuts) => {
-        const inOrder = await outcomeOf([packets]);
+        const inOrder = await outcomeOf([packets], CHANGING_LIMITS);
         expect(inOrder.stored).toBe(packets.length);
-        expect(await outcomeOf(deliver(packets, cuts))).toEqual(inOrder);
+        expect(await outcomeOf(deliver(packets, cuts), CHANGING_LIMITS)).toEqual(inOrder);
       }),
       { seed: 7, numRuns, endOnFailure: true },
     ),
 );
+
+test('hearing some of them live changes only how their events rang', () => {
+  const unrung = ({ records }) =>
+    records.map(({ id, firings, firedAt, missed, ...rest }) => JSON.stringify(rest)).sort();
+  const someLive = (batch, index) =>
+    index % 2 ? batch : batch.map((packet) => ({ ...packet, heardAt: packet.ts * 1000 }));
+  return fc.assert(
+    fc.asyncProperty(streams(BODY), schedules, async (packets, cuts) => {
+      expect(unrung(await outcomeOf(deliver(packets, cuts).map(someLive)))).toEqual(
+        unrung(await outcomeOf([packets])),
+      );
+    }),
+    { seed: 8, numRuns, endOnFailure: true },
+  );
+});
