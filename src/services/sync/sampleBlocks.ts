@@ -1,7 +1,7 @@
 import { max } from 'd3-array';
 import { z } from 'zod';
 import { SECOND } from '@/lib/days';
-import { POSSIBLE } from '@/lib/packets';
+import { readPacket, sampleOf } from '@/lib/packets';
 import { HAPPENED_AT, parseEntry } from '@/lib/records/cloud';
 import { POSITIONS, STAGES, VITAL_SCALE, type Sample } from '@/lib/samples';
 import type { Version } from './adopt';
@@ -33,27 +33,22 @@ export const packBlock = ({ samples, ...block }: SampleBlock, riders: Version[])
 
 const SEQ = /^\d{1,15}$/;
 const PACKED_SAMPLE = /^\d{1,10}(,\d*){5}$/;
-const SKIN_TEMPS = POSSIBLE.skinTempC.map((degrees) => degrees * VITAL_SCALE.skinTemp);
 
-function reading(text: string | undefined, [lowest = 0, highest = 0]: readonly number[]): number | null {
-  const value = text ? Number(text) : NaN;
-  return value >= lowest && value <= highest ? value : null;
-}
-
+/** A pulled sample goes through the same checks as a packet from the sensor. */
 function unpackSample([seq, packed]: [string, string]): Sample[] {
   if (!SEQ.test(seq) || !PACKED_SAMPLE.test(packed)) return [];
-  const [ts, heartRate, skinTemp, spo2, position, stage] = packed.split(',');
-  return [
-    {
-      seq: Number(seq),
-      ts: Number(ts),
-      heartRate: reading(heartRate, POSSIBLE.hr),
-      skinTemp: reading(skinTemp, SKIN_TEMPS),
-      spo2: reading(spo2, POSSIBLE.spo2),
-      position: reading(position, [0, POSITIONS.length - 1]),
-      stage: reading(stage, [0, STAGES.length - 1]),
-    },
-  ];
+  const [ts, hr, skinTemp = NaN, spo2, position = NaN, stage = NaN] = packed.split(',').map(parseFloat);
+  const tempC = skinTemp / VITAL_SCALE.skinTemp;
+  const packet = readPacket('body', {
+    seq: 0,
+    ts,
+    hr,
+    tempC,
+    spo2,
+    pos: POSITIONS[position],
+    stage: STAGES[stage],
+  });
+  return packet?.kind === 'body' ? [{ ...sampleOf(packet), seq: Number(seq) }] : [];
 }
 
 const ridersShape = z.array(z.object({ kind: z.enum(RIDING_KINDS), entry: z.unknown() }));
