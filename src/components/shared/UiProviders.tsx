@@ -8,6 +8,7 @@ import { ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider, Portal } from 'react-native-paper';
@@ -16,7 +17,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './feedback/Confirm';
 import { ToastProvider } from './feedback/Toast';
 import { paperTheme, routerTheme } from './libraryThemes';
-import { makeStyles, useTheme } from './useTheme';
+import { ThemeContext, themes } from './useTheme';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -29,8 +30,7 @@ const fontFiles = {
 };
 
 export function UiProviders({ children }: PropsWithChildren) {
-  const theme = useTheme();
-  const styles = useStyles();
+  const theme = useColorScheme() === 'dark' ? themes.dark : themes.light;
   const reducedMotion = useReducedMotion();
   const paper = useMemo(() => paperTheme(theme, reducedMotion), [theme, reducedMotion]);
   const navigation = useMemo(() => routerTheme(theme), [theme]);
@@ -44,23 +44,25 @@ export function UiProviders({ children }: PropsWithChildren) {
   if (!ready) return null;
 
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <ThemeProvider value={navigation}>
-            <PaperProvider theme={paper}>
-              <StatusBar style="auto" />
-              <ToastProvider>
-                <ConfirmProvider>
-                  <Portal.Host>{children}</Portal.Host>
-                </ConfirmProvider>
-              </ToastProvider>
-            </PaperProvider>
-          </ThemeProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ThemeContext value={theme}>
+      <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ThemeProvider value={navigation}>
+              <PaperProvider theme={paper}>
+                <StatusBar style="auto" />
+                <ToastProvider>
+                  <ConfirmProvider>
+                    <Portal.Host>{children}</Portal.Host>
+                  </ConfirmProvider>
+                </ToastProvider>
+              </PaperProvider>
+            </ThemeProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ThemeContext>
   );
 }
 
-const useStyles = makeStyles((colors) => ({ root: { flex: 1, backgroundColor: colors.background } }));
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,14 +1,18 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { palettes, type Palette } from '@/theme';
 
-const themes = {
+export const themes = {
   light: { dark: false, colors: palettes.light },
   dark: { dark: true, colors: palettes.dark },
 };
 
 export type Theme = typeof themes.light;
 
-export const useTheme = (): Theme => (useColorScheme() === 'dark' ? themes.dark : themes.light);
+// One listener for the whole app: with one in each component, some miss a change and keep the old colours.
+export const ThemeContext = createContext(themes.light);
+
+export const useTheme = () => use(ThemeContext);
 
 /** Builds a style sheet for each palette once, and returns the hook that picks between them. */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Palette) => T) {

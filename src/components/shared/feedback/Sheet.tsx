@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } f
 import type { PropsWithChildren } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/locales';
 import { radius, space } from '@/theme';
@@ -11,7 +11,7 @@ import { Text, TextOrNode } from '../display/Text';
 import { column } from '../layout/insets';
 import { Column, Row } from '../layout/Stacks';
 import { makeStyles } from '../useTheme';
-import { useConfirm } from './Confirm';
+import { useAskToDiscard } from './unsaved';
 import { useDismissKey } from './useDismissKey';
 
 interface Props extends PropsWithChildren {
@@ -22,6 +22,8 @@ interface Props extends PropsWithChildren {
   /** Something typed would be lost, so closing asks first. */
   dirty?: boolean;
 }
+
+const LEAVE = FadeOut.duration(150);
 
 // The library's own background and handle announce themselves as sliders.
 function Background({ style }: BottomSheetBackgroundProps) {
@@ -35,22 +37,21 @@ function Handle() {
 function OpenSheet({ onClose, title, subtitle, dirty, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const confirm = useConfirm();
-  const discard = () =>
-    confirm({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      destructive: true,
-    });
+  const discard = useAskToDiscard();
   const dismiss = async () => {
     if (!dirty || (await discard())) onClose();
   };
   useDismissKey(dismiss);
 
   return (
-    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={dismiss} style={styles.layer}>
+    <Animated.View
+      exiting={LEAVE}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={dismiss}
+      style={styles.layer}
+    >
       <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
         <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={styles.scrim} />
       </Animated.View>
@@ -81,7 +82,7 @@ function OpenSheet({ onClose, title, subtitle, dirty, children }: Props) {
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </View>
+    </Animated.View>
   );
 }
 

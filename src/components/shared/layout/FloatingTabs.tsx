@@ -1,10 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 import { radius, size, space } from '@/theme';
 import { Touchable } from '../controls/Touchable';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
-import { makeStyles } from '../useTheme';
+import { makeStyles, useTheme } from '../useTheme';
 import { cardSurface } from './Card';
 import { InsideTabs, useTabBarOffset } from './insets';
 
@@ -13,10 +14,15 @@ interface Props {
 }
 
 function TabBar({ tabs, state, navigation }: Props & BottomTabBarProps) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const bottom = useTabBarOffset();
   return (
-    <View style={[styles.dock, { bottom }]}>
+    <LinearGradient
+      colors={[`${colors.background}00`, colors.background]}
+      locations={[0, 0.7]}
+      style={[styles.dock, { paddingBottom: bottom }]}
+    >
       <View role="tablist" style={styles.bar}>
         {tabs.map(({ name, label, icon }) => {
           const active = state.routes[state.index]?.name === name;
@@ -44,7 +50,7 @@ function TabBar({ tabs, state, navigation }: Props & BottomTabBarProps) {
           );
         })}
       </View>
-    </View>
+    </LinearGradient>
   );
 }
 
@@ -61,7 +67,14 @@ export function FloatingTabs({ tabs }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  dock: { position: 'absolute', left: size.tabBarMargin, right: size.tabBarMargin, alignItems: 'center' },
+  dock: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: size.tabBarMargin,
+    alignItems: 'center',
+  },
   bar: {
     ...cardSurface(colors),
     boxShadow: `0 6px 20px 4px ${colors.shadow}`,

@@ -47,6 +47,7 @@ export function Screen({
     <Page {...pinned}>
       {scroll ? (
         <KeyboardAwareScrollView
+          tabIndex={0}
           bottomOffset={ABOVE_KEYBOARD}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={content}
