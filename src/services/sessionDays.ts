@@ -1,9 +1,9 @@
 import { max } from 'd3-array';
-import { and, desc, eq, gte, lt } from 'drizzle-orm';
-import { dayOf, daySpan, shiftDay, type Day, type Span } from '@/lib/days';
+import { and, desc, eq, lt } from 'drizzle-orm';
+import { dayOf, daySpan, shiftDay, type Day } from '@/lib/days';
 import { frameOf, overlaps, type FeedingDay, type Frame, type SleepDay } from '@/lib/figures';
 import { feeds, sleeps, type Baby, type Feed, type Sleep } from '@/lib/records';
-import { readFeedingFigures, readSleepFigures } from './figures';
+import { feedsBegunIn, readFeedingFigures, readSleepFigures, sleepsReaching } from './figures';
 import type { Db } from './store';
 
 /** A page holds the whole days that this many sessions reach into. */
@@ -22,17 +22,16 @@ export interface DaysPage<Session, Totals> {
   next: Day | null;
 }
 
-type Table = typeof feeds | typeof sleeps;
-
-const begunBefore = (table: Table, baby: Baby, instant: number) =>
-  and(eq(table.babyId, baby.id), lt(table.startAt, instant));
-
-const begunIn = (table: Table, baby: Baby, { startAt, endAt }: Span) =>
-  and(begunBefore(table, baby, endAt), gte(table.startAt, startAt));
+export interface PageRequest {
+  baby: Baby;
+  /** The latest day to list. */
+  until: Day;
+  now: number;
+}
 
 async function readPage<Session, Totals>(
   db: Db,
-  table: Table,
+  table: typeof feeds | typeof sleeps,
   { baby, until, now }: PageRequest,
   readDays: (frame: Frame) => Promise<SessionDay<Session, Totals>[]>,
 ): Promise<DaysPage<Session, Totals>> {
@@ -40,7 +39,7 @@ async function readPage<Session, Totals>(
   const latest = await db
     .select({ startAt: table.startAt, endAt: table.endAt })
     .from(table)
-    .where(begunBefore(table, baby, endAt))
+    .where(and(eq(table.babyId, baby.id), lt(table.startAt, endAt)))
     .orderBy(desc(table.startAt))
     .limit(PAGE_SESSIONS);
   const oldest = latest.at(-1);
@@ -52,13 +51,6 @@ async function readPage<Session, Totals>(
   return { days: days.reverse(), next: latest.length < PAGE_SESSIONS ? null : shiftDay(from, -1) };
 }
 
-export interface PageRequest {
-  baby: Baby;
-  /** The latest day to list. */
-  until: Day;
-  now: number;
-}
-
 /** Feeds under the day on which they start, with the report's totals for it. */
 export const readFeedDays = (db: Db, request: PageRequest) =>
   readPage<Feed, FeedingDay>(db, feeds, request, async (frame) => {
@@ -67,7 +59,7 @@ export const readFeedDays = (db: Db, request: PageRequest) =>
     const rows = await db
       .select()
       .from(feeds)
-      .where(begunIn(feeds, baby, frame.whole))
+      .where(feedsBegunIn(baby.id, frame.whole))
       .orderBy(desc(feeds.startAt));
     return byDay.map((totals) => ({
       totals,
@@ -80,13 +72,11 @@ export const readSleepDays = (db: Db, request: PageRequest) =>
   readPage<Sleep, SleepDay>(db, sleeps, request, async (frame) => {
     const { baby } = request;
     const { byDay } = await readSleepFigures(db, baby.id, frame);
-    const newestFirst = () => db.select().from(sleeps).orderBy(desc(sleeps.startAt));
-    const rows = [
-      ...(await newestFirst().where(begunIn(sleeps, baby, frame.whole))),
-      ...(await newestFirst()
-        .where(begunBefore(sleeps, baby, frame.whole.startAt))
-        .limit(1)),
-    ];
+    const rows = await db
+      .select()
+      .from(sleeps)
+      .where(sleepsReaching(baby.id, frame.whole))
+      .orderBy(desc(sleeps.startAt));
     return byDay.map((totals) => {
       const day = daySpan(totals.date);
       return { totals, sessions: rows.filter((sleep) => overlaps(sleep, day)) };

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { DeleteButton } from '@/components/sessions/DeleteButton';
 import {
   Button,
   DateField,
@@ -37,16 +38,15 @@ const stepped = (typed: string, step: number) =>
 interface Props {
   /** Left out for a new breastfeed. */
   stored?: Feed;
-  onSaved?: () => void;
   onClose: () => void;
 }
 
-export function BreastfeedSheet({ stored, onSaved, onClose }: Props) {
+export function BreastfeedSheet({ stored, onClose }: Props) {
   const { birthDate } = useBaby();
   const format = useFormat();
   const toast = useToast();
   const now = useNow(MINUTE);
-  const { saveBreastfeed } = useFeedActions(stored);
+  const { saveBreastfeed, remove } = useFeedActions(stored);
 
   const { control, submit, busy, dirty, failure } = useActionForm(
     breastfeedSchema(birthDate, now, stored),
@@ -54,7 +54,6 @@ export function BreastfeedSheet({ stored, onSaved, onClose }: Props) {
     async (span) => {
       await saveBreastfeed(span);
       toast(t('feeding.saved'));
-      onSaved?.();
       onClose();
     },
   );
@@ -106,6 +105,14 @@ export function BreastfeedSheet({ stored, onSaved, onClose }: Props) {
       )}
       <FormError message={start.fieldState.error?.message ?? failure} />
       <Button label={t('feeding.saveBreastfeed')} loading={busy} onPress={submit} />
+      {stored && (
+        <DeleteButton
+          label={t('feeding.delete')}
+          done={t('feeding.deleted')}
+          remove={remove}
+          onDeleted={onClose}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { BabyHeader, HeaderFigure } from '@/components/sessions/BabyHeader';
 import { Button, Column, Row, Text } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
@@ -12,7 +13,7 @@ function SinceLastFeed({ feed }: { feed: Feed }) {
   const format = useFormat();
   const elapsed = Math.max(0, useNow(MINUTE) - feed.startAt);
   return (
-    <Column accessible gap={0}>
+    <Column accessible gap={0} style={styles.since}>
       <Text variant="caption" color="secondary">
         {t('feeding.lastFeed')}
       </Text>
@@ -42,10 +43,13 @@ export function FeedingHeader({ latest, onAdd }: { latest?: Feed; onAdd: () => v
         )
       }
     >
-      <Row spread wrap>
+      <Row wrap>
         {latest && <SinceLastFeed feed={latest} />}
-        <Button small grow={!latest} icon="plus" label={t('feeding.addBreastfeed')} onPress={onAdd} />
+        <Button small grow icon="plus" label={t('feeding.addBreastfeed')} onPress={onAdd} />
       </Row>
     </BabyHeader>
   );
 }
+
+// It takes the spare width, so that the button stretches only on a line of its own.
+const styles = StyleSheet.create({ since: { flexGrow: 100 } });

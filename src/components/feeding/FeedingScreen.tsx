@@ -11,10 +11,11 @@ import { usePeriod } from '@/hooks/usePeriod';
 import { useFeedDays, useFeedingFigures } from '@/hooks/useSessions';
 import type { FeedingDay } from '@/lib/figures';
 import type { Format } from '@/lib/format';
+import type { Feed } from '@/lib/records';
 import { t } from '@/locales';
 import { BreastfeedSheet } from './BreastfeedSheet';
 import { FeedingHeader } from './FeedingHeader';
-import { FeedRow } from './FeedRow';
+import { BottleRow, BreastRow } from './FeedRows';
 
 const totalsInWords = (day: FeedingDay, format: Format) =>
   [
@@ -32,8 +33,11 @@ function Feeds() {
   const days = useFeedDays(period.range.to);
   const latest = useLatestSessions().data?.feeds;
   const noneYet = latest?.length === 0;
-  const [adding, setAdding] = useState(false);
-  const add = () => setAdding(true);
+  const [sheet, setSheet] = useState<{ stored?: Feed } | null>(null);
+  const add = () => {
+    period.show(period.lived.to);
+    setSheet({});
+  };
 
   return (
     <>
@@ -60,7 +64,13 @@ function Feeds() {
         }
         query={days}
         summaryOf={(day) => totalsInWords(day, format)}
-        renderSession={(feed) => <FeedRow feed={feed} />}
+        renderSession={(feed) =>
+          feed.source === 'bottle' ? (
+            <BottleRow feed={feed} />
+          ) : (
+            <BreastRow feed={feed} onEdit={() => setSheet({ stored: feed })} />
+          )
+        }
         empty={
           noneYet ? (
             <EmptyState
@@ -75,9 +85,7 @@ function Feeds() {
           )
         }
       />
-      {adding && (
-        <BreastfeedSheet onSaved={() => period.show(period.lived.to)} onClose={() => setAdding(false)} />
-      )}
+      {sheet && <BreastfeedSheet stored={sheet.stored} onClose={() => setSheet(null)} />}
     </>
   );
 }

@@ -60,7 +60,7 @@ export function CurvesCard({ measure, points }: { measure: Measure; points: Grow
 
   return (
     <Card dense>
-      <Row spread wrap gap={4}>
+      <Row>
         {latest ? (
           <HeroNumber parts={format.parts(measure, latest.value)} />
         ) : (
@@ -68,13 +68,13 @@ export function CurvesCard({ measure, points }: { measure: Measure; points: Grow
             {t('common.noData')}
           </Text>
         )}
-        <Column gap={0} align="flex-end" style={styles.place}>
+        <Column grow gap={0}>
           {place ? (
-            <Text variant="strong" color="accent">
+            <Text variant="strong" color="accent" style={styles.right}>
               {place}
             </Text>
           ) : null}
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={styles.right}>
             {latest ? `${format.date(latest.date, 'dayMonth')} · ${curves}` : curves}
           </Text>
         </Column>
@@ -104,4 +104,4 @@ export function CurvesCard({ measure, points }: { measure: Measure; points: Grow
   );
 }
 
-const styles = StyleSheet.create({ place: { flexGrow: 1 } });
+const styles = StyleSheet.create({ right: { textAlign: 'right' } });

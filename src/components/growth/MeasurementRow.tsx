@@ -50,7 +50,7 @@ export function MeasurementRow({ measurement, onEdit }: { measurement: Measureme
             </Row>
           ) : (
             <Text variant="caption" color="muted" numberOfLines={1}>
-              {t('growth.by', { name })}
+              {t('sessions.by', { name })}
             </Text>
           )}
         </Row>

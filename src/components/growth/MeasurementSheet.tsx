@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { useDeleteWithUndo } from '@/components/sessions/useDeleteWithUndo';
+import { DeleteButton } from '@/components/sessions/DeleteButton';
 import { Button, DateField, FormError, Sheet, useToast } from '@/components/shared';
 import { useBaby } from '@/context/baby';
 import { useActionForm } from '@/hooks/useActionForm';
@@ -24,7 +24,6 @@ export function MeasurementSheet({ stored, onSaved, onClose }: Props) {
   const today = useToday();
   const toast = useToast();
   const { save, remove } = useMeasurementActions(stored);
-  const deleteIt = useDeleteWithUndo(remove, t('growth.deleted'), onClose);
 
   const { control, submit, busy, dirty, failure } = useActionForm(
     measurementSchema({ format, baby, stored }, today),
@@ -58,13 +57,11 @@ export function MeasurementSheet({ stored, onSaved, onClose }: Props) {
       <FormError message={failure} />
       <Button label={t('growth.saveMeasurement')} loading={busy} onPress={submit} />
       {stored && (
-        <Button
-          small
-          variant="text"
-          tone="alert"
-          icon="trash-can-outline"
+        <DeleteButton
           label={t('growth.deleteMeasurement')}
-          onPress={deleteIt}
+          done={t('growth.deleted')}
+          remove={remove}
+          onDeleted={onClose}
         />
       )}
     </Sheet>

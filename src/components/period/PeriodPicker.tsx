@@ -8,6 +8,7 @@ export function PeriodPicker({ period, views }: { period: Period; views?: readon
   const { view, range, lived, earlier, later, show } = period;
   const format = useFormat();
   const lacksDays = useLacksDays(range);
+  const year = view === 'year' || range.to !== lived.to;
   return (
     <>
       {views && (
@@ -19,7 +20,9 @@ export function PeriodPicker({ period, views }: { period: Period; views?: readon
         />
       )}
       <DateStepper
-        label={view === 'day' ? format.date(range.to, 'weekdayLong') : format.range(range.from, range.to)}
+        label={
+          view === 'day' ? format.date(range.to, 'weekdayLong') : format.range(range.from, range.to, { year })
+        }
         day={range.to}
         min={lived.from}
         max={lived.to}

@@ -19,7 +19,7 @@ interface Props<Session, Totals> {
 }
 
 /** Sessions under a title and totals for each day, newest first, read a page at a time. */
-export function DayListScreen<Session extends { id: string }, Totals extends { date: Day }>({
+export function DayListScreen<Session extends { id: string; source?: string }, Totals extends { date: Day }>({
   top,
   query,
   summaryOf,
@@ -43,7 +43,7 @@ export function DayListScreen<Session extends { id: string }, Totals extends { d
       top={top}
       data={items}
       keyExtractor={({ totals, session }) => `${totals.date} ${session?.id}`}
-      getItemType={({ session }) => (session ? 'session' : 'day')}
+      getItemType={({ session }) => (session ? (session.source ?? 'session') : 'day')}
       renderItem={({ item: { totals, sessions, session }, index }) =>
         session ? (
           <CardSlice first={session === sessions[0]} last={session === sessions.at(-1)}>

@@ -8,7 +8,6 @@ import { daySpan, type Day } from '@/lib/days';
 import { minutesOf, overlapOf } from '@/lib/figures';
 import type { Sleep } from '@/lib/records';
 import { t } from '@/locales';
-import { space } from '@/theme';
 import { StageBar } from './stages';
 
 /** A sleep across midnight is listed under both days, and says how much of it counts toward this one. */
@@ -20,7 +19,7 @@ export function SleepRow({ sleep, day }: { sleep: Sleep; day: Day }) {
   return (
     <ListRow
       title={
-        <Row spread wrap style={styles.title}>
+        <Row spread wrap gap={2}>
           <Text variant="strong" color={inProgress ? 'sleep' : 'text'}>
             {inProgress
               ? t('sleep.asleepSince', { time: format.time(sleep.startAt) })
@@ -46,4 +45,4 @@ export function SleepRow({ sleep, day }: { sleep: Sleep; day: Day }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { rowGap: 0, columnGap: space.xs }, detail: { paddingTop: 4 } });
+const styles = StyleSheet.create({ detail: { paddingTop: 4 } });

@@ -49,8 +49,10 @@ function HypnogramCard({ sleep }: { sleep: Sleep }) {
 function Term({ label, minutes }: { label: string; minutes: number }) {
   const format = useFormat();
   return (
-    <Row accessible spread wrap gap={0}>
-      <Text color="secondary">{label}</Text>
+    <Row accessible>
+      <Column grow>
+        <Text color="secondary">{label}</Text>
+      </Column>
       <Text variant="strong">{`${format.number(minutes, 0, 1)} ${format.unit('minutes')}`}</Text>
     </Row>
   );

@@ -52,5 +52,5 @@ export function StageLegend() {
 
 const styles = StyleSheet.create({
   share: { height: 8, minWidth: 4, borderRadius: 3, borderWidth: 1 },
-  legend: { paddingLeft: 13, rowGap: 0 },
+  legend: { paddingLeft: 13 },
 });

@@ -58,7 +58,11 @@ export function dateFormats(locale: string, chosenClock?: boolean | null) {
     date,
     range,
     time,
-    timeRange: (startAt: number, endAt: number) => through(time(startAt), time(endAt)),
+    timeRange(startAt: number, endAt: number): string {
+      const halfDay = (instant: number) => lightFormat(instant, 'd a');
+      const sharesSuffix = !uses24hourClock && halfDay(startAt) === halfDay(endAt);
+      return through(sharesSuffix ? lightFormat(startAt, 'h:mm') : time(startAt), time(endAt));
+    },
     dateTime: (instant: number, style: DateStyle = 'dayMonth') =>
       `${date(instant, style)}${monthFirst ? ',' : ''} ${time(instant)}`,
 

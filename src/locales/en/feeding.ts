@@ -1,7 +1,6 @@
 export const feeding = {
   title: 'Feeding',
   source: { bottle: 'Bottle feed', breast: 'Breastfeed' },
-  feed: 'Feed',
   feedsUnit_one: 'feed',
   feedsUnit_other: 'feeds',
   feeds_one: '{{count}} feed',
@@ -11,7 +10,7 @@ export const feeding = {
   lastFeed: 'Last feed began',
   ago: '{{duration}} ago',
   feedingNow: 'Feeding now',
-  recordedBy: 'Recorded by {{name}}. Only they can change it.',
+  recordedBy: 'Recorded on the phone of {{name}}, who alone can delete it.',
 
   score: 'Bottle feed score',
   noScores: 'No scored bottle feeds in this period',
@@ -33,8 +32,6 @@ export const feeding = {
   averageFlow: 'Average flow',
   peakFlow: 'Peak flow',
   temperature: 'Temperature',
-  started: 'Started',
-  ended: 'Ended',
   flowTitle: 'Flow over time',
   flowHelp: 'In {{unit}}. Touch and drag to read.',
   flowSummary: 'Flow over {{duration}}. It averages {{average}}.',
@@ -49,7 +46,6 @@ export const feeding = {
   tooSmall: 'Feeds under 1 min or {{least}} have no score.',
   scoredAtOtherAge: 'This feed keeps the score that it was given, from the age that Pipit had at the time.',
   noFlowScore: 'A feed without flow readings has no score.',
-  breastNotScored: 'Breastfeeds are timed by the family, and have no volume or score.',
 
   form: {
     justEnded: '{{times}}, just ended',

@@ -30,7 +30,6 @@ export const growth = {
   measurements: 'Measurements',
   entries_one: '{{count}} entry',
   entries_other: '{{count}} entries',
-  by: 'by {{name}}',
   addFirst: 'Add the first one',
   emptyTitle: 'No measurements yet',
   emptyMessage: 'Add a weight, length or head size, and it appears on the curves with its percentile.',

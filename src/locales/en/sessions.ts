@@ -1,5 +1,6 @@
 export const sessions = {
   score: 'score',
+  by: 'by {{name}}',
   since: 'since {{time}}',
   inProgress: '{{title}} in progress',
   duration: 'Duration',

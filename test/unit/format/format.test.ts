@@ -79,6 +79,8 @@ describe('dates', () => {
     const chosen = createFormat({ units: 'imperial', locale: 'en-US', uses24hourClock: true });
     const times = [british, american, chosen].map((format) => format.time(at('2027-01-07T14:52')));
     expect(times).toEqual(['14:52', '2:52 pm', '14:52']);
+    expect(american.timeRange(at('2027-01-07T13:05'), at('2027-01-07T14:14'))).toBe('1:05 – 2:14 pm');
+    expect(american.timeRange(at('2027-01-07T11:05'), at('2027-01-07T14:14'))).toBe('11:05 am – 2:14 pm');
     expect([0, 18, 24].map(british.hour)).toEqual(['00:00', '18:00', '24:00']);
     expect([0, 18, 24].map(american.hour)).toEqual(['12 am', '6 pm', '12 am']);
   });

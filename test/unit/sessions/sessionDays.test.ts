@@ -13,25 +13,26 @@ const now = dayStart('2030-01-01');
 async function storeWith(steps) {
   const store = await openTestStore({ now });
   let endAt = dayStart(baby.birthDate);
-  await store.write(async ({ db }) => {
-    for (const [index, [pause, minutes]] of steps.entries()) {
-      const startAt = endAt + pause * MINUTE;
-      endAt = startAt + minutes * MINUTE;
-      const session = {
-        id: `s${index}`,
-        babyId: baby.id,
-        ownerId: 'anna',
-        updatedAt: 0,
-        ongoing: false,
-        startAt,
-        endAt,
-      };
-      await db.insert(feeds).values({ ...session, source: 'bottle', suckedMl: minutes });
-      await db
-        .insert(sleeps)
-        .values({ ...session, awakeMin: 0, lightMin: minutes, deepMin: 0, remMin: 0, score: 50 });
-    }
+  const sessions = steps.map(([pause, minutes], index) => {
+    const startAt = endAt + pause * MINUTE;
+    endAt = startAt + minutes * MINUTE;
+    const envelope = { id: `s${index}`, babyId: baby.id, ownerId: 'anna', updatedAt: 0 };
+    const stages = { awakeMin: 0, lightMin: minutes, deepMin: 0, remMin: 0 };
+    return {
+      ...envelope,
+      ...stages,
+      startAt,
+      endAt,
+      ongoing: false,
+      source: 'bottle',
+      suckedMl: minutes,
+      score: 50,
+    };
   });
+  while (sessions.length > 0) {
+    const batch = sessions.splice(0, 500);
+    for (const table of [feeds, sleeps]) await store.write(({ db }) => db.insert(table).values(batch));
+  }
   return store;
 }
 

@@ -1,29 +1,28 @@
 import { router } from 'expo-router';
 import { RowScore } from '@/components/sessions/RowScore';
-import { ListRow } from '@/components/shared';
+import { Icon, ListRow } from '@/components/shared';
+import { useAuthor } from '@/hooks/useAuthor';
 import { useFormat } from '@/hooks/useFormat';
 import { useInProgress } from '@/hooks/useInProgress';
 import { minutesOf } from '@/lib/figures';
 import type { Feed } from '@/lib/records';
 import { t } from '@/locales';
 
-const ICONS = { bottle: 'baby-bottle-outline', breast: 'mother-nurse' } as const;
-
 /** A line breaks between facts, and never between a number and its unit. */
 const listed = (...facts: (string | false)[]) =>
   facts.flatMap((fact) => (fact ? fact.replace(/ /g, '\u00a0') : [])).join(' · ');
 
-export function FeedRow({ feed }: { feed: Feed }) {
-  const { source, suckedMl, avgFlowMlMin, liquidTempC } = feed;
+export function BottleRow({ feed }: { feed: Feed }) {
+  const { suckedMl, avgFlowMlMin, liquidTempC } = feed;
   const format = useFormat();
   const inProgress = useInProgress(feed);
   return (
     <ListRow
-      icon={ICONS[source]}
+      icon="baby-bottle-outline"
       tone="feeding"
       title={listed(
         inProgress ? t('feeding.feedingNow') : format.time(feed.startAt),
-        suckedMl === null ? t(`feeding.source.${source}`) : format.quantity('volume', suckedMl),
+        suckedMl === null ? t('feeding.source.bottle') : format.quantity('volume', suckedMl),
       )}
       detail={listed(
         feed.endAt > feed.startAt && format.duration(minutesOf(feed)),
@@ -33,6 +32,25 @@ export function FeedRow({ feed }: { feed: Feed }) {
       right={<RowScore score={feed.score} inProgress={inProgress} tone="feeding" />}
       chevron
       onPress={() => router.navigate(`/feed/${feed.id}`)}
+    />
+  );
+}
+
+/** A breastfeed has no more to show than its row, so a tap goes straight to editing it. */
+export function BreastRow({ feed, onEdit }: { feed: Feed; onEdit: () => void }) {
+  const format = useFormat();
+  const { mine, name } = useAuthor(feed);
+  const title = listed(format.time(feed.startAt), t('feeding.source.breast'));
+  const duration = format.duration(minutesOf(feed));
+  return (
+    <ListRow
+      icon="mother-nurse"
+      tone="feeding"
+      title={title}
+      detail={mine ? duration : `${duration} · ${t('sessions.by', { name })}`}
+      right={mine && <Icon name="pencil-outline" size={20} color="muted" />}
+      accessibilityLabel={`${title}, ${duration}, ${t('common.edit')}`}
+      onPress={mine ? onEdit : undefined}
     />
   );
 }
