@@ -1,3 +1,3 @@
-import { routeForLink } from '@/services/auth/emailLinks';
+import { routeForLink } from '@/services/auth/linkAddresses';
 
 export const redirectSystemPath = ({ path }: { path: string }) => routeForLink(path) ?? path;

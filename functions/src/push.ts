@@ -5,10 +5,7 @@ import type { PushGateway } from '@/services/pushGateway';
 import { database, pushes, records } from './database';
 
 // It names no reading, because the members who get it may use different units.
-const wording = ({ metric, side }: AlertEvent) =>
-  metric === 'position' || side === 'prone'
-    ? t('account.push.prone')
-    : t(`account.push.${side}`, { vital: t(`account.push.${metric}`) });
+const wording = ({ metric, side }: AlertEvent) => t(`alerts.${side}`, { metric: t(`vitals.name.${metric}`) });
 
 async function claimFiring(transaction: Transaction, babyId: string, eventId: string) {
   const event = (await transaction.get(records('alertEvent', babyId).doc(eventId))).data();

@@ -6,7 +6,7 @@ import { useRequired } from '@/context/required';
 import { useBabies } from '@/hooks/useFamily';
 import { useOpenedLink } from '@/hooks/useOpenedLink';
 import { t } from '@/locales';
-import { LINK_ROUTES } from '@/services/auth/emailLinks';
+import { LINK_ROUTES } from '@/services/auth/linkAddresses';
 import type { Identity } from '@/services/auth/identity';
 import { DeleteAccountForm } from './DeleteAccountForm';
 import { DeleteBabyForm } from './DeleteBabyForm';

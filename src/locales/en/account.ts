@@ -49,7 +49,7 @@ export const account = {
   create: {
     eyebrow: 'Welcome',
     title: 'Create an account',
-    subtitle: 'It keeps your baby’s records backed up, and shares them with the people you invite.',
+    subtitle: 'It backs up your baby’s records and shares them with those you invite.',
     passwordHint: 'At least {{length}} characters.',
     submit: 'Create account',
     haveOne: 'Already have an account?',
@@ -141,14 +141,6 @@ export const account = {
     wrongLength: 'A code has {{length}} letters and digits.',
     wrongCharacter: 'One of those characters is never in a code. Check it again.',
     slow: 'You have joined. The baby will appear as soon as this phone has synced.',
-  },
-  push: {
-    heartRate: 'Heart rate',
-    skinTemp: 'Skin temperature',
-    spo2: 'SpO2',
-    high: '{{vital}} is above its limit.',
-    low: '{{vital}} is below its limit.',
-    prone: 'Lying on the tummy.',
   },
   switcher: {
     open: '{{name}}, switch baby',

@@ -42,7 +42,7 @@ export const settings = {
     units: 'Units',
     metric: 'Metric (kg, cm, ml, °C)',
     imperial: 'Imperial (lb, in, fl oz, °F)',
-    unitsHint: 'For your screens and reports. Each member chooses their own.',
+    unitsHint: 'For your own screens and reports.',
   },
   signOut: {
     detail: 'Your records are kept',

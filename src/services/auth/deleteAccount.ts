@@ -1,7 +1,7 @@
 import { deleteUser, EmailAuthProvider, reauthenticateWithCredential, type Auth } from 'firebase/auth';
 import type { Proof } from '@/lib/accountForms';
-import { findLink, refuseLink } from './emailLinks';
-import { refuse } from './refusals';
+import { findLink } from './linkAddresses';
+import { refuse, refuseLink } from './refusals';
 
 /** Deletes the sign-in. A Cloud Function then removes the account's documents and memberships. */
 export async function deleteAccount(auth: Auth, { by, secret }: Proof): Promise<void> {

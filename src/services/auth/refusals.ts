@@ -29,3 +29,9 @@ export function refuse(cause: unknown): never {
   const reason = cause instanceof FirebaseError ? REASONS[cause.code] : undefined;
   throw new Refusal(t(`account.auth.${reason ?? 'failed'}`), { cause });
 }
+
+export function refuseLink(cause: unknown): never {
+  // Firebase calls a well-formed address invalid when the link was sent to a different one.
+  if (hasCode(cause, 'auth/invalid-email')) throw new Refusal(t('account.auth.linkForAnother'), { cause });
+  refuse(cause);
+}
