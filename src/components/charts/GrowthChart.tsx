@@ -51,7 +51,8 @@ function ageScale({ fontSize }: Canvas, plot: Box, youngest: number, oldest: num
 export function GrowthChart({ sex, measure, points, ageDays, corrected, reportFromDays }: GrowthChartProps) {
   const canvas = useCanvas();
   const { format, fontSize, height } = canvas;
-  const plot = plotOf(canvas, { left: 2.8, right: 3, bottom: 3.2 });
+  const inReport = reportFromDays !== undefined;
+  const plot = plotOf(canvas, { top: inReport ? 1.4 : undefined, left: 2.8, right: 3, bottom: 3.2 });
   const pointAges = points.map((point) => point.ageDays);
   const { x, unit, lastDay, ages } = ageScale(
     canvas,
@@ -61,8 +62,7 @@ export function GrowthChart({ sex, measure, points, ageDays, corrected, reportFr
   );
   const curves = percentileCurves(sex, measure, 0, Math.min(lastDay, LAST_TABLE_DAY));
   const values = [...curves.flatMap((curve) => curve.points), ...points].map(({ value }) => value);
-  const inReport = reportFromDays !== undefined;
-  const { y, ticks } = valueScale(canvas, plot, measure, values, { above: inReport ? fontSize * 1.2 : 5 });
+  const { y, ticks } = valueScale(canvas, plot, measure, values, { above: 2, below: 3 });
   const place = (point: AgedValue): Point => [x(point.ageDays), y(point.value)];
 
   const lines = curves.map((curve) => curve.points.map(place));
@@ -157,7 +157,7 @@ function ReportBand(band: Box) {
 
 function Callout({ plot, point: [x, y], children }: { plot: Box; point: Point; children: string }) {
   const { fontSize } = useCanvas();
-  const top = plot.top + fontSize * 0.1;
+  const top = plot.top - fontSize * 0.8;
   return (
     <>
       <Shape d={down(x, top + fontSize * 0.7, y)} stroke="text" weight={0.8} />

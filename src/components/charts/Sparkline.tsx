@@ -1,10 +1,10 @@
-import type { Quantity } from '@/lib/units';
-import type { ColorName } from '@/theme';
 import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
+import type { Quantity } from '@/lib/units';
+import type { ColorName } from '@/theme';
 import { Shape, useCanvas } from './parts/canvas';
 import { dotsPath, down, linePath, lonePoints, type Point } from './parts/paths';
-import { LEAST_SPAN } from './parts/plot';
+import { leastSpan } from './parts/plot';
 
 interface SparklineProps {
   /** Evenly spaced, with null for a break. */
@@ -23,7 +23,7 @@ const INSET = 3;
 export function Sparkline({ values, color, quantity, dotted, halved }: SparklineProps) {
   const { width, height } = useCanvas();
   const [least = 0, most = 0] = extent(values, (value) => value);
-  const spare = Math.max(0, ((quantity && LEAST_SPAN[quantity]) ?? 0) - (most - least)) / 2;
+  const spare = Math.max(0, (quantity ? leastSpan(quantity, most) : 0) - (most - least)) / 2;
   const x = scaleLinear([0, values.length - 1], [INSET, width - INSET]);
   const y = scaleLinear([least - spare, most + spare], [height - INSET, INSET]);
   const points = values.map((value, index): Point | null => (value === null ? null : [x(index), y(value)]));

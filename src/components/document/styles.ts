@@ -28,7 +28,7 @@ header{top:20px;height:42px;align-items:center;gap:7px;border-bottom:thin solid}
 header svg{width:23px}
 header strong{font-size:15px}
 header span{white-space:nowrap}
-header>span{color:${ink.muted};margin-right:12px}
+header>span{padding-top:2px;color:${ink.muted};margin-right:12px}
 header p{flex:1;text-align:right;line-height:1.15}
 bdi{font-weight:700;overflow-wrap:anywhere}
 footer{bottom:20px;height:28px;align-items:center;justify-content:space-between;border-top:thin solid ${ink.border}}
@@ -49,7 +49,7 @@ h3{font-size:13.5px;line-height:15px;color:${ink.text};padding-left:8px;border-l
 .legend{margin-left:auto;display:flex;gap:11px;align-self:flex-start;line-height:16px;white-space:nowrap}
 .legend span{display:flex;align-items:center;gap:4px}
 .legend svg{width:14px}
-.badge{display:block;width:18px;margin:-2px 0;flex:none}
+.badge{display:block;width:20px;margin:-4px 0 -3px;flex:none}
 .stats{flex-direction:row;align-items:center;padding:0;white-space:nowrap}
 .stats>div{flex:1;padding:0 8px 0 14px}
 .stats>div+div{border-left:thin solid ${ink.grid}}
@@ -59,10 +59,10 @@ h3{font-size:13.5px;line-height:15px;color:${ink.text};padding-left:8px;border-l
 .hero span{font-size:17px;color:${ink.muted}}
 .hero i{font-size:11px;line-height:1}
 .hero em{margin-left:4px;line-height:1;font-style:normal;font-weight:700;color:var(--tone)}
-.empty{align-items:center;gap:8px;text-align:center;border-style:dashed;border-color:${ink.hatching};color:${ink.muted};white-space:pre-line;line-height:1.6}
+.empty{align-items:center;gap:8px;text-align:center;color:${ink.muted};white-space:pre-line;line-height:1.6}
 .empty h2{font-size:24px;color:${ink.secondary}}
 table{width:100%;border-spacing:0;white-space:nowrap;font-size:11px;line-height:13px}
-th,td{padding:0 6px;text-align:right;border-bottom:thin solid ${ink.grid}}
+th,td{padding:2px 6px 0;text-align:right;border-bottom:thin solid ${ink.grid}}
 th{padding-bottom:3px;vertical-align:bottom;white-space:pre;border-color:${ink.outline}}
 th:first-child,td:first-child,.left{text-align:left}
 td.key{font-weight:700}
@@ -78,19 +78,19 @@ td.key{font-weight:700}
 .identity small{display:block}
 .stacked>*{width:100%}
 .notice{border-color:${ink.text};font-weight:700}
-.question{gap:4px;background:${ink.warningTint};border-color:${ink.feedingBar};overflow-wrap:anywhere}
+.question{gap:4px;background:${ink.warningTint};border-color:${ink.awake};overflow-wrap:anywhere}
 .question .eyebrow{color:${ink.warning}}
 .question q{display:block;line-height:1.35;quotes:'“' '”'}
 .coverage{gap:5px}
 .coverage>p:first-child{display:flex;justify-content:space-between;align-items:baseline;white-space:nowrap}
-.coverage small{line-height:14px;color:${ink.secondary}}
+.coverage small{white-space:pre-line;line-height:14px;color:${ink.secondary}}
 .keys th:first-child,.keys .about{padding-left:0}
 .keys th:last-child,.keys td:last-child{padding-right:0}
 .keys tr:last-child td,.keys .about{border-color:${ink.hatching}}
 .keys .about{vertical-align:top;padding-top:5px;width:90px}
 .keys .alone{vertical-align:middle;padding-top:0}
 .keys .amount b{font-size:14px}
-.keys .spark{width:118px;text-align:center}
+.keys .spark{padding-top:0;width:118px;text-align:center}
 .spark svg{width:106px;margin:auto}
 .subject{display:flex;align-items:center;gap:4px;font-size:14px;line-height:18px;color:var(--tone)}
 .subject svg{width:14px}

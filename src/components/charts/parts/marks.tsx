@@ -139,7 +139,7 @@ export interface AlertMark {
   label?: string;
 }
 
-export const ALERT_MARK_SIZE = 18;
+export const ALERT_MARK_SIZE = 20;
 
 /** Triangles. One carries its label only where no other stands in the way. */
 export function AlertMarks({ marks }: { marks: readonly AlertMark[] }) {
@@ -154,7 +154,7 @@ export function AlertMarks({ marks }: { marks: readonly AlertMark[] }) {
     <>
       <Shape d={[...new Set(small), ...large].join('')} fill="alert" stroke="card" weight={0.6} />
       {numbered.map(({ x, y, label = '' }) => (
-        <Label key={label} x={x} y={y + 2.5} anchor="middle" color="card" bold>
+        <Label key={label} x={x} y={y + 3} anchor="middle" color="card" bold>
           {label}
         </Label>
       ))}

@@ -43,9 +43,11 @@ export const bandPath = (slices: readonly (Slice | null)[]) => brokenBand(slices
 export const lonePoints = (points: readonly (Point | null)[]) =>
   points.filter((point, index) => point && !points[index - 1] && !points[index + 1]);
 
+/** Circles are four curves each, because Chromium writes an arc into a PDF as dozens. */
 export function dotsPath(points: readonly (Point | null)[], radius: number) {
-  const half = (dx: number) => `a${radius} ${radius} 0 1 0 ${dx} 0`;
-  const ring = `${half(2 * radius)}${half(-2 * radius)}z`;
+  const r = tenth(radius);
+  const [k, j] = [tenth(r * 0.5523), tenth(r * 0.4477)];
+  const ring = `c0-${k} ${j}-${r} ${r}-${r}s${r} ${j} ${r} ${r}-${j} ${r}-${r} ${r}-${r}-${j}-${r}-${r}z`;
   return points.map((point) => (point ? at(point[0] - radius, point[1]) + ring : '')).join('');
 }
 

@@ -17,8 +17,7 @@ export function plotOf({ width, height, fontSize }: Canvas, margins: Partial<Box
 
 export const clamp = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value));
 
-/** The least that an axis spans, in metric, so that a small wobble is not drawn as a swing. */
-export const LEAST_SPAN: Partial<Record<Quantity, number>> = {
+const LEAST_SPAN: Partial<Record<Quantity, number>> = {
   score: 25,
   heartRate: 30,
   skinTemp: 1.5,
@@ -28,6 +27,12 @@ export const LEAST_SPAN: Partial<Record<Quantity, number>> = {
   duration: 120,
   minutes: 10,
 };
+
+const AMOUNTS: Quantity[] = ['volume', 'duration', 'minutes'];
+
+/** The least that an axis up to `most` spans, in metric, so that a small wobble is not drawn as a swing. */
+export const leastSpan = (quantity: Quantity, most: number) =>
+  Math.max(LEAST_SPAN[quantity] ?? 0.5, AMOUNTS.includes(quantity) ? most * 0.6 : 0);
 
 const CEILING: Partial<Record<Quantity, number>> = { score: 100, spo2: 100 };
 
@@ -55,16 +60,17 @@ export function valueScale(
   const height = plot.bottom - plot.top;
   const ceiling = CEILING[quantity] ?? Infinity;
   const [least = 0, most = 0] = extent(fromZero ? [0, ...values] : values, (value) => value);
-  const span = Math.max(most - least, LEAST_SPAN[quantity] ?? 1);
+  const span = Math.max(most - least, leastSpan(quantity, most));
   const low = clamp((least + most - span) / 2, 0, ceiling - span);
   const perPixel = span / Math.max(height - above - below, height / 2);
   const domain = [low - below * perPixel, low + span + above * perPixel].map((value) =>
     format.toDisplay(quantity, clamp(value, 0, ceiling)),
   );
 
-  const count = clamp(Math.round(height / (fontSize * 3)), 2, 6);
-  const scale = scaleLinear(domain, [plot.bottom, plot.top]).nice(Math.max(count, 6));
-  const ticks = scale.ticks(scale.ticks(count).length > 2 ? count : count + 1);
+  const scale = scaleLinear(domain, [plot.bottom, plot.top]).nice(6);
+  const room = clamp(height / (fontSize * 2) + 1, 3, 8);
+  const ticks =
+    [7, 5, 4, 3, 2].map((count) => scale.ticks(count)).find(({ length }) => length <= room) ?? scale.domain();
   return {
     y: (value) => scale(format.toDisplay(quantity, value)),
     ticks: ticks.map((tick) => ({ y: scale(tick), label: format.tick(tick) })),

@@ -25,4 +25,4 @@ export const vitalScale = (
   });
 
 /** Where the marker for a reading at `y` stands: over a high one, under a low one. */
-export const markBeyond = (y: number, high: boolean) => Math.max(ALERT_MARK_SIZE / 2, y + (high ? -11 : 10));
+export const markBeyond = (y: number, high: boolean) => Math.max(ALERT_MARK_SIZE / 2, y + (high ? -12 : 12));

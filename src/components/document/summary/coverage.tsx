@@ -1,4 +1,4 @@
-import { greatest } from 'd3-array';
+import { greatest, sum } from 'd3-array';
 import { MINUTE } from '@/lib/days';
 import type { Coverage } from '@/lib/figures';
 import { t } from '@/locales';
@@ -28,11 +28,9 @@ export function coverageBlock(
   holds: readonly string[],
   width: number,
 ): Block {
-  const lines = present([
-    coverage && gapLine(brief, coverage),
-    holds.length > 0 && `${holds.join(', ')}.`,
-  ]).join(' ');
-  const height = 38 + (coverage ? STRIP_HEIGHT + 5 : 0) + 14 * lineCount(lines, 10, width - INSETS);
+  const lines = present([coverage && gapLine(brief, coverage), holds.length > 0 && `${holds.join(', ')}.`]);
+  const height =
+    38 + (coverage ? STRIP_HEIGHT + 5 : 0) + 14 * sum(lines, (line) => lineCount(line, 10, width - INSETS));
   return {
     min: height,
     max: height + 14,
@@ -47,7 +45,7 @@ export function coverageBlock(
             <CoverageStrip shares={coverage.series} />
           </Figure>
         )}
-        <small>{lines}</small>
+        <small>{lines.join('\n')}</small>
       </div>
     ),
   };

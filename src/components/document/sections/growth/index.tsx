@@ -104,8 +104,8 @@ function contentOf(brief: Brief, figures: GrowthFigures): SectionContent {
         ],
         blocks: [
           statsBlock(MEASURES.map((measure) => statOf(brief, measure, figures[measure]))),
-          chart('weightKg', [160, 390], legend),
-          beside(chart('heightCm', [145, 300]), chart('headCm', [145, 300])),
+          chart('weightKg', [160, 360], legend),
+          beside(chart('heightCm', [145, 280]), chart('headCm', [145, 280])),
           entriesTable(brief, figures),
         ],
       },

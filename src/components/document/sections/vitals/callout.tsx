@@ -20,7 +20,10 @@ function Callout({ alerts }: Pick<VitalsFigures, 'alerts'>) {
           label: alertLabel(episode),
           text: [
             format.dateTime(episode.startAt),
-            `${t(`document.alerts.short.${episode.metric}`)} ${readingText(format, episode, episode.extreme) ?? ''}`.trim(),
+            t(`document.alerts.reached.${episode.side}`, {
+              name: t(`document.alerts.short.${episode.metric}`),
+              value: readingText(format, episode, episode.extreme),
+            }),
             format.value('duration', episode.minutes),
           ].join(', '),
         }))

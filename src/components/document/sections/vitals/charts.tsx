@@ -13,7 +13,6 @@ import type { Brief } from '../../section';
 import { daysText } from '../trends';
 
 const NOTHING = { min: null, mean: null, max: null };
-const HEIGHTS = [105, 350] as const;
 
 function legendBlock(figures: VitalsFigures, drawn: Vital[], byMinute: boolean) {
   const periods = drawn.flatMap((vital) => figures[vital].series);
@@ -41,8 +40,10 @@ function chartsOf(
   figures: VitalsFigures,
   samples: Sample[],
   vital: Vital,
-  alone: boolean,
+  count: number,
 ): Block[] {
+  const alone = count === 1;
+  const heights = [105, count === VITALS.length ? 215 : 345] as const;
   const { series, typicalDay, whole, tracked } = figures[vital];
   const alerts = figures.alerts
     .filter(({ metric }) => metric === vital)
@@ -67,7 +68,7 @@ function chartsOf(
         t('document.alerts.count', { count: alerts.length }),
       ].join(' · '),
     },
-    HEIGHTS,
+    heights,
     first && last ? (
       <ReadingsChart
         {...shared}
@@ -98,7 +99,7 @@ function chartsOf(
       note: t('document.vitals.byHour', { days: daysText(whole.daysWithData) }),
       minor: !alone,
     },
-    HEIGHTS,
+    heights,
     <TypicalDayChart {...shared} hours={typicalDay.map((stats) => stats ?? NOTHING)} sharesAxis={!alone} />,
   );
   return alone ? [overTime, byHour] : [beside(overTime, byHour, { share: 0.61, gutter: 14 })];
@@ -110,6 +111,6 @@ export function vitalCharts(brief: Brief, figures: VitalsFigures, samples: Sampl
   if (drawn.length === 0) return [];
   return [
     legendBlock(figures, drawn, samples.length > 0),
-    ...drawn.flatMap((vital) => chartsOf(brief, figures, samples, vital, drawn.length === 1)),
+    ...drawn.flatMap((vital) => chartsOf(brief, figures, samples, vital, drawn.length)),
   ];
 }
