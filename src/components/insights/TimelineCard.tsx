@@ -3,11 +3,10 @@ import { Chart, SpanTimeline } from '@/components/charts';
 import { Card, Column, Text } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
 import { ACTIVITIES, type ActivitySpan } from '@/lib/activity';
-import { daySpan, MINUTE, type Day, type Span } from '@/lib/days';
+import { daySpan, type Day } from '@/lib/days';
+import { minutesOf } from '@/lib/figures';
 import { t } from '@/locales';
 import { ACTIVITY_COLORS } from './activityColors';
-
-const minutesOf = (span?: Span) => (span ? (span.endAt - span.startAt) / MINUTE : 0);
 
 export function TimelineCard({ day, timeline }: { day: Day; timeline: ActivitySpan[] }) {
   const format = useFormat();
@@ -18,7 +17,7 @@ export function TimelineCard({ day, timeline }: { day: Day; timeline: ActivitySp
       spans,
       label: t(`insights.kinds.${kind}`),
       color: ACTIVITY_COLORS[kind],
-      longest: greatest(spans, (span) => minutesOf(span)),
+      longest: greatest(spans, minutesOf),
     };
   });
   const parts = lanes.flatMap(({ label, spans, longest }) =>

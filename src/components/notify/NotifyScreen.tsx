@@ -9,6 +9,7 @@ import {
   Screen,
   Skeleton,
   Text,
+  useLeaveGuard,
   useToast,
 } from '@/components/shared';
 import { useBaby } from '@/context/baby';
@@ -23,7 +24,6 @@ import { limitsInForce, type LimitsInForce } from '@/services/alerts';
 import { PermissionBanner, PhoneChecks, SensorBanner } from './Delivery';
 import { LimitFields } from './LimitFields';
 import { RuleCard } from './RuleCard';
-import { useLeaveGuard } from './useLeaveGuard';
 
 function defaultsLine(vital: Vital, format: Format): string {
   const [low, high] = [DEFAULT_LIMITS[vital].low, DEFAULT_LIMITS[vital].high].map(
@@ -39,7 +39,7 @@ function LimitsForm({ header, inForce }: { header: ReactNode; inForce: LimitsInF
   const { control, dirty, busy, failure, refused, submit, fillDefaults } = useLimitsForm(id, inForce, () =>
     toast(t('notify.saved')),
   );
-  useLeaveGuard(dirty);
+  useLeaveGuard(dirty, t('notify.unsaved'));
 
   // A refused field may have scrolled out of sight, so the footer names it.
   const names = refused.map((vital) => t(`vitals.name.${vital}`)).join(', ');

@@ -31,7 +31,7 @@ export interface BottlePacket extends Envelope {
 
 export type Packet = BodyPacket | BottlePacket;
 
-export const MAX_PACKET_BYTES = 512;
+const MAX_PACKET_BYTES = 512;
 const MAX_UINT32 = 2 ** 32 - 1;
 
 /** What a sensor sends for a heart rate that it does not have. Faster rates do occur in infants. */
