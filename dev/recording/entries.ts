@@ -1,5 +1,5 @@
-import { dayOf, daysBetween, daySpan, type Span } from '@/lib/days';
-import { scoreFeed } from '@/lib/feeding';
+import { daySpan, type Span } from '@/lib/days';
+import { scoreOf } from '@/lib/feeding';
 import type { Baby } from '@/lib/records';
 import { sleepScore } from '@/lib/sleep';
 import { saveRecord, type Tx } from '@/services/store';
@@ -12,7 +12,7 @@ export const spanOfEntry = (line: EntryLine): Span =>
     ? daySpan(line.date)
     : { startAt: instantOf(line.startAt), endAt: instantOf(line.endAt) };
 
-function feedFields(line: LineOf<'feed'>, { startAt, endAt }: Span, { birthDate }: Baby) {
+function feedFields(line: LineOf<'feed'>, span: Span, { birthDate }: Baby) {
   const measured: Partial<LineOf<'feed'>> = line.source === 'bottle' ? line : {};
   const {
     initialMl = null,
@@ -21,11 +21,7 @@ function feedFields(line: LineOf<'feed'>, { startAt, endAt }: Span, { birthDate 
     peakFlowMlMin = null,
     liquidTempC = null,
   } = measured;
-  const ageDays = daysBetween(birthDate, dayOf(startAt));
-  const score =
-    measured.score ??
-    scoreFeed({ suckedMl, avgFlowMlMin, durationMs: endAt - startAt, ageDays })?.score ??
-    null;
+  const score = measured.score ?? scoreOf({ ...span, suckedMl, avgFlowMlMin }, birthDate)?.score ?? null;
   return { source: line.source, initialMl, suckedMl, avgFlowMlMin, peakFlowMlMin, liquidTempC, score };
 }
 

@@ -19,17 +19,25 @@ export function knownZone(timeZone: string): string | null {
   }
 }
 
+const ISO_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d(:?\d\d)?)?$/;
+
+const textLike = (example: string, isValid: (text: string) => unknown) =>
+  z.string(`must be ${example}`).refine(isValid, `must be ${example}`);
+
 const day = z.iso.date('must be a date like 2026-12-10');
-const time = z.iso.datetime({
-  offset: true,
-  local: true,
-  error: 'must be a time like 2026-12-10T08:00:00+01:00',
-});
+const time = textLike(
+  'a time like 2026-12-10T08:00:00+01:00',
+  (text) => ISO_TIME.test(text) && !Number.isNaN(instantOf(text)),
+);
 const number = z.number('must be a number');
 const amount = number.nonnegative('cannot be negative').nullish();
 const minutes = z.int('must be a whole number of minutes').nonnegative('cannot be negative');
-const oneOf = <const Names extends readonly string[]>(names: Names) =>
-  z.enum(names, `must be one of ${names.join(', ')}`);
+
+function oneOf<const Names extends readonly string[]>(names: Names) {
+  const meant = (typed: unknown) =>
+    names.find((name) => name.toLowerCase() === String(typed).trim().toLowerCase());
+  return z.preprocess(meant, z.enum(names, `must be one of ${names.join(', ')}`));
+}
 
 const babyLine = z.object({
   type: z.literal('baby'),
@@ -41,9 +49,7 @@ const babyLine = z.object({
   sex: oneOf(SEXES),
   birthDate: day,
   dueDate: day.nullish(),
-  timeZone: z
-    .string('must be a zone like Europe/Berlin')
-    .refine(knownZone, 'must be a zone like Europe/Berlin'),
+  timeZone: textLike('a zone like Europe/Berlin', knownZone),
 });
 
 const ruleFields = z.object({

@@ -63,11 +63,7 @@ export async function figuresJson(
   frame: Frame,
   sections: readonly ReportSection[],
 ): Promise<string> {
-  const figures: Record<string, unknown> = {
-    days: frame.whole.days,
-    from: frame.whole.from,
-    to: frame.whole.to,
-  };
+  const figures: Record<string, unknown> = { days: frame.whole.days };
   for (const section of sections) figures[section] = await READERS[section](db, baby, frame);
   return `${JSON.stringify(figures, asWritten, 2)}\n`;
 }

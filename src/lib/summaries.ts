@@ -1,13 +1,17 @@
 import { HOUR, MINUTE, SECOND, type Span } from './days';
 import { POSITIONS, VITALS, type Sample, type Vital } from './samples';
 
-/** Readings taken together, in the integers that samples are stored in. */
-export type Tally = [count: number, sum: number, min: number, max: number];
+/**
+ * Readings taken together, in the integers that samples are stored in: a count, a sum, the lowest and the
+ * highest, for one period after another. They are flat because a year has 26,000 of them to parse.
+ */
+export type Tallies = number[];
+export const TALLY_SIZE = 4;
 
 export interface ReadingSummary {
-  day: Tally;
+  day: Tallies;
   /** For each hour since the day began: up to 25 when the clocks go back. */
-  hours: (Tally | null)[];
+  hours: Tallies;
   /** How often each value was read, from the day's lowest to its highest. */
   histogram: number[];
 }
@@ -41,27 +45,38 @@ export const emptySummary = (): DaySummary => ({
   staged: [],
 });
 
-/** Adds `more` to a tally in place, or starts one. */
-export function addTally(tally: Tally | null | undefined, more: Tally): Tally {
-  if (!tally) return [more[0], more[1], more[2], more[3]];
-  tally[0] += more[0];
-  tally[1] += more[1];
-  if (more[2] < tally[2]) tally[2] = more[2];
-  if (more[3] > tally[3]) tally[3] = more[3];
-  return tally;
+/** Null for a period without readings. */
+export function tallyAt(tallies: Tallies, period = 0) {
+  const at = period * TALLY_SIZE;
+  const count = tallies[at];
+  return count ? { count, sum: tallies[at + 1]!, min: tallies[at + 2]!, max: tallies[at + 3]! } : null;
 }
 
-function addReading(before: ReadingSummary | null, hour: number, value: number): ReadingSummary {
-  const summary: ReadingSummary = before ?? { day: [0, 0, value, value], hours: [], histogram: [0] };
-  const { day, hours, histogram } = summary;
-  for (let lowest = day[2]; lowest > value; lowest -= 1) histogram.unshift(0);
-  for (let highest = day[3]; highest < value; highest += 1) histogram.push(0);
-  while (hours.length < hour) hours.push(null);
-  const reading: Tally = [1, value, value, value];
-  addTally(day, reading);
-  hours[hour] = addTally(hours[hour], reading);
-  histogram[value - day[2]]! += 1;
-  return summary;
+/** Adds each of `more` to a tally of `totals`, in place, beginning with that of the period `first`. */
+export function addTallies(totals: Tallies, more: Tallies, first = 0): void {
+  let to = first * TALLY_SIZE;
+  const { length } = more;
+  while (totals.length < to + length) totals.push(0);
+  for (let from = 0; from < length; from += TALLY_SIZE, to += TALLY_SIZE) {
+    const count = more[from]!;
+    if (count === 0) continue;
+    const before = totals[to]!;
+    totals[to] = before + count;
+    totals[to + 1]! += more[from + 1]!;
+    if (before === 0 || more[from + 2]! < totals[to + 2]!) totals[to + 2] = more[from + 2]!;
+    if (before === 0 || more[from + 3]! > totals[to + 3]!) totals[to + 3] = more[from + 3]!;
+  }
+}
+
+function addReading({ day, hours, histogram }: ReadingSummary, hour: number, value: number): void {
+  const lowest = tallyAt(day)?.min ?? value;
+  for (let missing = lowest - value; missing > 0; missing -= 1) histogram.unshift(0);
+  const bin = Math.max(0, value - lowest);
+  while (histogram.length <= bin) histogram.push(0);
+  histogram[bin]! += 1;
+  const reading = [1, value, value, value];
+  addTallies(day, reading);
+  addTallies(hours, reading, hour);
 }
 
 function addMinute(runs: MinuteRuns, minute: number): void {
@@ -91,7 +106,7 @@ export function addSamples(summary: DaySummary, day: Span, samples: Sample[]): D
     for (const vital of VITALS) {
       const value = sample[vital];
       if (value === null) continue;
-      summary[vital] = addReading(summary[vital], hour, value);
+      addReading((summary[vital] ??= { day: [], hours: [], histogram: [] }), hour, value);
       hasVital = true;
     }
     if (sample.position !== null) summary.positions[isNight(at) ? 'night' : 'day'][sample.position]! += 1;

@@ -9,17 +9,19 @@ const CHARTED_EPISODES = 2;
 const CHART_MARGIN = 15 * MINUTE;
 const LONGEST_CHART = 24 * HOUR;
 
-type EventFacts = Pick<
+interface EventFacts extends Pick<
   AlertEvent,
   'metric' | 'side' | 'startAt' | 'endedAt' | 'extreme' | 'limit' | 'missed'
->;
+> {
+  acknowledgedAt: number | null;
+}
 
 export interface Episode extends EventFacts {
   /** From 1, oldest first: the number in its marker. */
   number: number;
   /** From opening until it ended. One that is still open is counted to the range's end, or to now. */
   minutes: number;
-  acknowledged: { name: string | null; at: number } | null;
+  acknowledged: { at: number } | null;
 }
 
 type VitalEpisode = Episode & { metric: Vital; limit: number };
@@ -30,27 +32,21 @@ export interface EpisodeChart extends Span {
   points: { at: number; value: number }[];
 }
 
-/** Takes events oldest first, and the members' names by their ids. */
-export const episodesOf = (
-  frame: Frame,
-  events: (EventFacts & { acknowledgedBy: string | null; acknowledgedAt: number | null })[],
-  names: ReadonlyMap<string | null, string>,
-): Episode[] =>
-  events.map(
-    ({ metric, side, startAt, endedAt, extreme, limit, missed, acknowledgedBy, acknowledgedAt }, index) => ({
-      number: index + 1,
-      metric,
-      side,
-      startAt,
-      endedAt,
-      extreme,
-      limit,
-      missed,
-      minutes: Math.max(0, minutesOf({ startAt, endAt: endedAt ?? frame.lived.endAt })),
-      acknowledged:
-        acknowledgedAt === null ? null : { name: names.get(acknowledgedBy) || null, at: acknowledgedAt },
-    }),
-  );
+/** Takes events oldest first. It leaves out who acknowledged one, since a member's name may be made from their email. */
+export const episodesOf = (frame: Frame, events: EventFacts[]): Episode[] =>
+  events.map(({ metric, side, startAt, endedAt, extreme, limit, missed, acknowledgedAt }, index) => ({
+    number: index + 1,
+    metric,
+    side,
+    startAt,
+    endedAt,
+    extreme,
+    limit,
+    missed,
+    acknowledgedAt,
+    minutes: Math.max(0, minutesOf({ startAt, endAt: endedAt ?? frame.lived.endAt })),
+    acknowledged: acknowledgedAt === null ? null : { at: acknowledgedAt },
+  }));
 
 const hasReadings = (episode: Episode): episode is VitalEpisode => episode.metric !== 'position';
 

@@ -33,24 +33,24 @@ export const stageTotals = (rows: StageMinutes[], over = 1): Record<Stage, numbe
   rem: totalOf(rows, 'remMin') / over,
 });
 
+const sharedOut = (sleep: SleepRow, share: number): StageMinutes => ({
+  awakeMin: sleep.awakeMin * share,
+  lightMin: sleep.lightMin * share,
+  deepMin: sleep.deepMin * share,
+  remMin: sleep.remMin * share,
+});
+
 /** The part of a sleep inside a span. Without a hypnogram, its stages are shared out in proportion. */
 export function cutSleep(sleep: SleepRow, span: Span): SleepRow {
   if (sleep.startAt >= span.startAt && sleep.endAt <= span.endAt) return sleep;
-  const part = overlapOf(sleep, span);
-  if (sleep.stages !== null) {
-    const minuteAt = (instant: number) => Math.round((instant - sleep.startAt) / MINUTE);
-    const stages = sleep.stages.slice(minuteAt(part.startAt), minuteAt(part.endAt));
-    return { ...part, ...countStages(stages), stages, score: sleep.score };
-  }
-  const share = minutesOf(part) / minutesOf(sleep) || 0;
-  return {
-    ...sleep,
-    ...part,
-    awakeMin: sleep.awakeMin * share,
-    lightMin: sleep.lightMin * share,
-    deepMin: sleep.deepMin * share,
-    remMin: sleep.remMin * share,
-  };
+  const { startAt, endAt } = overlapOf(sleep, span);
+  const minuteAt = (instant: number) => Math.round((instant - sleep.startAt) / MINUTE);
+  const stages = sleep.stages?.slice(minuteAt(startAt), minuteAt(endAt)) ?? null;
+  const { awakeMin, lightMin, deepMin, remMin } =
+    stages === null
+      ? sharedOut(sleep, (endAt - startAt) / (sleep.endAt - sleep.startAt) || 0)
+      : countStages(stages);
+  return { startAt, endAt, score: sleep.score, stages, awakeMin, lightMin, deepMin, remMin };
 }
 
 /** The night that has this midnight in it. */

@@ -1,7 +1,7 @@
 import { sideOf, type Limit } from '../alerts';
 import { HOUR, type Span } from '../days';
 import { VITAL_SCALE, type Vital } from '../samples';
-import { addTally, type ReadingSummary, type Tally } from '../summaries';
+import { addTallies, TALLY_SIZE, tallyAt, type ReadingSummary, type Tallies } from '../summaries';
 import { isUnfinished, trendOf } from './trend';
 import type { Extremes, Frame, Trend } from './types';
 
@@ -22,14 +22,17 @@ export interface LimitShares {
 
 const CLOCK_HOURS = 24;
 
-function statsOf(vital: Vital, tally: Tally): VitalStats {
+function statsOf(vital: Vital, tallies: Tallies, period?: number): VitalStats | null {
   const scale = VITAL_SCALE[vital];
-  return {
-    readings: tally[0],
-    mean: tally[1] / tally[0] / scale,
-    min: tally[2] / scale,
-    max: tally[3] / scale,
-  };
+  const tally = tallyAt(tallies, period);
+  return (
+    tally && {
+      readings: tally.count,
+      mean: tally.sum / tally.count / scale,
+      min: tally.min / scale,
+      max: tally.max / scale,
+    }
+  );
 }
 
 export function vitalTrend(frame: Frame, vital: Vital, summaries: ReadingDays): Trend<VitalStats> {
@@ -37,12 +40,11 @@ export function vitalTrend(frame: Frame, vital: Vital, summaries: ReadingDays): 
     const tally = summaries[index]?.day;
     return tally ? { partial: isUnfinished(frame, day), tally } : null;
   });
-  return trendOf(frame, days, (all) =>
-    statsOf(
-      vital,
-      all.reduce((total: Tally | null, { tally }) => addTally(total, tally), null)!,
-    ),
-  );
+  return trendOf(frame, days, (all) => {
+    const total: Tallies = [];
+    for (const { tally } of all) addTallies(total, tally);
+    return statsOf(vital, total)!;
+  });
 }
 
 /** Each hour of the range that has begun. */
@@ -50,30 +52,29 @@ export function vitalHours(frame: Frame, vital: Vital, summaries: ReadingDays) {
   const hours: (Span & { stats: VitalStats | null })[] = [];
   frame.days.forEach((day, index) => {
     for (let startAt = day.startAt; startAt < day.endAt && startAt <= frame.now; startAt += HOUR) {
-      const tally = summaries[index]?.hours[(startAt - day.startAt) / HOUR];
-      hours.push({
-        startAt,
-        endAt: Math.min(startAt + HOUR, day.endAt),
-        stats: tally ? statsOf(vital, tally) : null,
-      });
+      const stats = statsOf(vital, summaries[index]?.hours ?? [], (startAt - day.startAt) / HOUR);
+      hours.push({ startAt, endAt: Math.min(startAt + HOUR, day.endAt), stats });
     }
   });
   return hours;
 }
 
+/** When the clocks change, the hours since the day began are not those on the clock. */
+function onTheClock({ startAt, endAt }: Span, hours: Tallies): Tallies {
+  if (endAt - startAt === CLOCK_HOURS * HOUR) return hours;
+  const moved: Tallies = [];
+  for (let elapsed = 0; elapsed * TALLY_SIZE < hours.length; elapsed += 1) {
+    const tally = hours.slice(elapsed * TALLY_SIZE, (elapsed + 1) * TALLY_SIZE);
+    addTallies(moved, tally, new Date(startAt + elapsed * HOUR).getHours());
+  }
+  return moved;
+}
+
 /** All the range's readings by the hour on the clock. */
 export function typicalDay(frame: Frame, vital: Vital, summaries: ReadingDays): (VitalStats | null)[] {
-  const totals = Array.from({ length: CLOCK_HOURS }, (): Tally | null => null);
-  frame.days.forEach(({ startAt, endAt }, index) => {
-    const hours = summaries[index]?.hours ?? [];
-    const clocksChange = endAt - startAt !== CLOCK_HOURS * HOUR;
-    for (let elapsed = 0; elapsed < hours.length; elapsed += 1) {
-      const tally = hours[elapsed];
-      const hour = clocksChange ? new Date(startAt + elapsed * HOUR).getHours() : elapsed;
-      if (tally) totals[hour] = addTally(totals[hour], tally);
-    }
-  });
-  return totals.map((tally) => tally && statsOf(vital, tally));
+  const totals: Tallies = [];
+  frame.days.forEach((day, index) => addTallies(totals, onTheClock(day, summaries[index]?.hours ?? [])));
+  return Array.from({ length: CLOCK_HOURS }, (_, hour) => statsOf(vital, totals, hour));
 }
 
 /** The readings on each side of the limits, by the rule that raises alerts. */
@@ -82,7 +83,7 @@ export function limitShares(vital: Vital, summaries: ReadingDays, limit: Limit):
   const counts = { all: 0, low: 0, high: 0 };
   for (const summary of summaries) {
     if (!summary) continue;
-    const [readings, , min, max] = summary.day;
+    const { count: readings, min, max } = tallyAt(summary.day)!;
     counts.all += readings;
     if (!sideAt(min) && !sideAt(max)) continue;
     summary.histogram.forEach((count, index) => {

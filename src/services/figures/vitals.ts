@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import {
   episodesOf,
   episodesToChart,
@@ -11,7 +10,6 @@ import {
   type Frame,
   type VitalsFigures,
 } from '@/lib/figures';
-import { memberships } from '@/lib/records';
 import { VITALS, type Vital } from '@/lib/samples';
 import { limitsInForce, readAlerts } from '../alerts';
 import { readSamples } from '../ingest';
@@ -20,13 +18,7 @@ import { vitalDays } from '../store/tables/summaries';
 import { readSummaries } from '../summaries';
 
 async function readEpisodes(db: Db, babyId: string, frame: Frame) {
-  const members = await db.select().from(memberships).where(eq(memberships.babyId, babyId));
-  const names = new Map(members.map((member) => [member.userId, member.displayName]));
-  const alerts = episodesOf(
-    frame,
-    await readAlerts(db, babyId, frame.whole.startAt, frame.whole.endAt),
-    names,
-  );
+  const alerts = episodesOf(frame, await readAlerts(db, babyId, frame.whole.startAt, frame.whole.endAt));
   const episodeCharts: EpisodeChart[] = [];
   for (const chart of episodesToChart(frame, alerts)) {
     const points = readingPoints(

@@ -2,10 +2,8 @@ import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from './store';
 
-function asJson(column: Column): SQL | Column {
-  if (column.dataType === 'json') return sql`json(${column})`;
-  return column.dataType === 'boolean' ? sql`json(iif(${column}, 'true', 'false'))` : column;
-}
+const asJson = (column: Column) =>
+  column.dataType === 'boolean' ? sql`json(iif(${column}, 'true', 'false'))` : column;
 
 /**
  * Some fields of many rows, in order of their start. They leave SQLite as one JSON text, because without

@@ -1,11 +1,28 @@
+import { getTableColumns } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Span } from '@/lib/days';
 import { overlaps, spanOfDays } from '@/lib/figures/frame';
 import type { DaySpan } from '@/lib/figures/types';
 import type { DaySummary } from '@/lib/summaries';
 import type { Db } from '../store';
 import { reaching } from '../store/reaching';
-import { selectRows } from '../store/selectRows';
 import { summarizeStored, type SummaryTable } from './days';
+
+type Row = [startAt: number, endAt: number, ...json: (string | null)[]];
+
+/** Rows as SQLite gives them, since without a JIT Drizzle's mapping takes longer than the query. */
+async function selectRaw(db: Db, table: SummaryTable, fields: readonly string[], babyId: string, span: Span) {
+  const columns: Record<string, SQLiteColumn> = getTableColumns(table);
+  const selection = Object.fromEntries(
+    ['startAt', 'endAt', ...fields].map((field) => [field, columns[field]!]),
+  );
+  const rows: unknown = await db
+    .select(selection)
+    .from(table)
+    .where(reaching(table, babyId, span))
+    .values();
+  return rows as Row[];
+}
 
 /**
  * Some fields of each day's summary, null for a day without samples. Until a change of time zone has been
@@ -15,20 +32,16 @@ export async function readSummaries<
   Table extends SummaryTable,
   Field extends keyof DaySummary & keyof Table['$inferSelect'],
 >(db: Db, table: Table, fields: readonly Field[], babyId: string, days: DaySpan[]) {
-  type Summary = Pick<DaySummary, Field>;
-  const rows: unknown = await selectRows(
-    db,
-    table,
-    ['startAt', 'endAt', ...fields],
-    reaching(table, babyId, spanOfDays(days)),
-  );
   const dayAt = new Map(days.map((day, index) => [day.startAt, index]));
-  const summaries = days.map((): Summary | null => null);
+  const summaries = days.map((): Pick<DaySummary, Field> | null => null);
   const cutElsewhere: Span[] = [];
-  for (const row of rows as (Span & Summary)[]) {
-    const index = dayAt.get(row.startAt) ?? -1;
-    if (days[index]?.endAt === row.endAt) summaries[index] = row;
-    else cutElsewhere.push(row);
+  for (const row of await selectRaw(db, table, fields, babyId, spanOfDays(days))) {
+    const index = dayAt.get(row[0]) ?? -1;
+    if (days[index]?.endAt !== row[1]) cutElsewhere.push({ startAt: row[0], endAt: row[1] });
+    else
+      summaries[index] = JSON.parse(
+        `{${fields.map((field, column) => `"${field}":${row[column + 2]}`).join()}}`,
+      );
   }
   if (cutElsewhere.length === 0) return summaries;
   for (const [index, day] of days.entries()) {
