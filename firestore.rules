@@ -22,6 +22,11 @@ service cloud.firestore {
         && value.size() <= longest;
     }
 
+    // The app counts characters, and size() counts an emoji as two.
+    function isTyped(value, characters) {
+      return isText(value, 2 * characters);
+    }
+
     function isDay(value) {
       return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
     }
@@ -80,7 +85,7 @@ service cloud.firestore {
     function isUser(data) {
       return holdsOnly(data, ['updatedAt', 'email', 'displayName', 'disclaimerAcceptedAt', 'units', 'pushToken'])
         && isText(data.email, 320)
-        && isText(data.displayName, 60)
+        && isTyped(data.displayName, 60)
         && isIntOrNull(data.disclaimerAcceptedAt)
         && data.units in ['metric', 'imperial']
         && (data.pushToken == null || isText(data.pushToken, 4096));
@@ -89,7 +94,7 @@ service cloud.firestore {
     function isBaby(data) {
       return recordHolds(data, ['name', 'birthDate', 'dueDate', 'sex', 'createdAt'])
         && data.babyId == data.id
-        && isText(data.name, 60)
+        && isTyped(data.name, 60)
         && isDay(data.birthDate)
         && (data.dueDate == null || isDay(data.dueDate))
         && data.sex in ['female', 'male']
@@ -100,7 +105,7 @@ service cloud.firestore {
       return recordHolds(data, ['kind', 'hardwareId', 'name', 'firmware', 'batteryPct', 'lastSeenAt', 'state'])
         && data.kind in ['body', 'bottle']
         && isText(data.hardwareId, 512)
-        && isText(data.name, 60)
+        && isTyped(data.name, 60)
         && isText(data.firmware, 512)
         && isIntOrNull(data.batteryPct)
         && isIntOrNull(data.lastSeenAt)
@@ -185,7 +190,7 @@ service cloud.firestore {
 
     function isNote(data) {
       return recordHolds(data, ['text', 'photoIds', 'createdAt'])
-        && isText(data.text, 10000)
+        && isTyped(data.text, 10000)
         && data.photoIds.size() <= 6
         && data.photoIds.join('').size() <= 1536
         && data.createdAt is int;
@@ -207,7 +212,7 @@ service cloud.firestore {
         && data.sections.hasOnly(['growth', 'feeding', 'sleep', 'vitals'])
         && data.sections.size() <= 4
         && data.earlierGrowth is bool
-        && isText(data.question, 280)
+        && isTyped(data.question, 280)
         && isText(data.fileName, 255)
         && data.createdAt is int;
     }

@@ -1,3 +1,4 @@
+import { countHeld } from '@/services/sync/queue';
 import { dismissUnsaved, readUnsaved, typedInto } from '@/services/sync/unsaved';
 import { useFormat } from './useFormat';
 import { useStoreAction } from './useStoreAction';
@@ -15,3 +16,6 @@ export function useUnsavedEdits() {
   });
   return { edits, dismiss: useStoreAction(dismissUnsaved).mutate };
 }
+
+/** Whether the server is denying something that cannot be undone, such as readings. */
+export const useHasHeldChanges = () => Boolean(useStoreQuery(['heldChanges'], countHeld).data);

@@ -9,25 +9,26 @@ import { bytes, changed, CLIENT_KINDS, documentOf, packedSamples, without } from
 
 // Three bytes each, so that a limit which counted bytes would show.
 const text = (length) => '雨'.repeat(length);
+const emoji = (length) => '🐣'.repeat(length);
 
 /** Each limit, with a way to make a value of any size. */
 const LIMITS = [
   ['user', 'email', 320, text],
-  ['user', 'displayName', MAX_NAME_LENGTH, text],
+  ['user', 'displayName', MAX_NAME_LENGTH, emoji],
   ['user', 'pushToken', 4096, text],
-  ['baby', 'name', MAX_NAME_LENGTH, text],
-  ['sensor', 'name', MAX_NAME_LENGTH, text],
+  ['baby', 'name', MAX_NAME_LENGTH, emoji],
+  ['sensor', 'name', MAX_NAME_LENGTH, emoji],
   ['sensor', 'hardwareId', 512, text],
   ['sensor', 'firmware', 512, text],
   ['flow', 'packed', 900_000, (length) => 'a'.repeat(length)],
   ['flow', 'sensorId', 256, (length) => 'sam_'.padEnd(length, 'a')],
   ['sleep', 'stages', 20_000, text],
-  ['note', 'text', MAX_NOTE_LENGTH, text],
+  ['note', 'text', MAX_NOTE_LENGTH, emoji],
   ['note', 'photoIds', MAX_NOTE_PHOTOS, (count) => Array(count).fill('photo')],
   ['note', 'photoIds', 1536, (length) => [text(length)]],
   ['photo', 'noteId', 256, text],
   ['photo', 'jpeg', MAX_PHOTO_BYTES, bytes],
-  ['report', 'question', MAX_QUESTION_LENGTH, text],
+  ['report', 'question', MAX_QUESTION_LENGTH, emoji],
   ['report', 'fileName', 255, text],
   ['report', 'sections', 4, (count) => Array(count).fill('sleep')],
   ['sampleBlock', 'samples', 60, (count) => packedSamples(count, 3e10)],

@@ -1,5 +1,9 @@
 export const sync = {
   offline: 'Offline – changes will sync',
+  held: {
+    title: 'Some changes haven’t synced',
+    detail: 'They are kept on this phone, and Pipit keeps trying.',
+  },
   unsaved: {
     title: 'Your change to {{subject}} wasn’t saved',
     refused: 'Pipit’s server didn’t accept it, so it was undone.',

@@ -22,9 +22,9 @@ export function followAccount(context: SyncContext, { onKnown, onReach }: Accoun
   const { store, files, scope } = context;
   const { userId } = store;
   const answered = new Set<CloudKind>();
-  const followed = new Map<string, { scope: Scope; current: Set<CloudKind> }>();
+  const followed = new Map<string, { scope: Scope; current: Map<CloudKind, boolean> }>();
 
-  const isCurrent = (babyId: string, kind: CloudKind) => followed.get(babyId)?.current.has(kind) ?? false;
+  const isCurrent = (babyId: string, kind: CloudKind) => followed.get(babyId)?.current.get(kind) ?? false;
 
   function onAnswer() {
     const babiesKnown = [...followed.keys()].every((babyId) => isCurrent(babyId, 'baby'));
@@ -33,10 +33,10 @@ export function followAccount(context: SyncContext, { onKnown, onReach }: Accoun
 
   function follow(babyId: string) {
     followed.get(babyId)?.scope.end();
-    const baby = { scope: scope.child(), current: new Set<CloudKind>() };
+    const baby = { scope: scope.child(), current: new Map<CloudKind, boolean>() };
     followed.set(babyId, baby);
-    void followBaby({ ...context, babyId, scope: baby.scope }, (kind) => {
-      baby.current.add(kind);
+    void followBaby({ ...context, babyId, scope: baby.scope }, (kind, current) => {
+      baby.current.set(kind, current);
       onAnswer();
     });
   }

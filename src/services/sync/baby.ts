@@ -24,13 +24,16 @@ function followMembers(context: BabyContext) {
   );
 }
 
-/** Pulls everything about one baby for as long as the scope lasts. `onCurrent` hears of each kind that has caught up. */
-export async function followBaby(context: BabyContext, onCurrent: (kind: CloudKind) => void): Promise<void> {
+/** Pulls everything about one baby for as long as the scope lasts. `setCurrent` hears which kinds have caught up. */
+export async function followBaby(
+  context: BabyContext,
+  setCurrent: (kind: CloudKind, current: boolean) => void,
+): Promise<void> {
   const { babyId, scope, store } = context;
   const followDocument = (kind: Kind) =>
     watch(context, { document: documentPath(kind, babyId, babyId) }, async (documents) => {
       await placeDocuments(context, kind, documents);
-      onCurrent(kind);
+      setCurrent(kind, true);
     });
   void scope.persist(() => followDocument('baby'));
   void scope.persist(() => followDocument('invite'));
@@ -39,7 +42,8 @@ export async function followBaby(context: BabyContext, onCurrent: (kind: CloudKi
   const stored = await scope.persist(() => store.read((db) => readCursors(db, babyId)));
   const cursorOf = async (kind: PulledKind) =>
     stored.find((cursor) => cursor.kind === kind) ?? scope.persist(() => fetchFirstPage(context, kind));
-  const listen = (cursor: Cursor) => void followChanges(context, cursor, () => onCurrent(cursor.kind));
+  const listen = (cursor: Cursor) =>
+    void followChanges(context, cursor, (current) => setCurrent(cursor.kind, current));
 
   const today: Cursor[] = [];
   for (const kinds of FOR_TODAY) today.push(...(await Promise.all(kinds.map(cursorOf))));

@@ -24,7 +24,7 @@ export const resumePoint = (latest: number, now: number): number =>
 export async function followChanges(
   context: BabyContext,
   cursor: Cursor,
-  onCurrent: () => void,
+  setCurrent: (current: boolean) => void,
 ): Promise<never> {
   const { kind } = cursor;
   const collection = collectionPath(kind, context.babyId);
@@ -40,16 +40,18 @@ export async function followChanges(
     const resumeAt = Math.min(resumePoint(latest, context.clock.now()), full ? latest : Infinity);
     const next = { since: Math.max(since, resumeAt), behind: full };
     if (changed.length > 0 || full !== behind) {
+      setCurrent(false);
       await placeDocuments(context, kind, changed, (tx) => moveCursor(tx, cursor, next));
     }
     ({ since, behind } = next);
     seen = new Map(documents.map(({ id, syncedAt }) => [id, syncedAt]));
-    if (!full) return onCurrent();
+    if (!full) return setCurrent(true);
 
     // The next page begins with the end of this one. Doubling keeps a burst from being read over and over.
     limit = PAGING[kind].page + 2 * documents.filter(({ syncedAt }) => syncedAt >= since).length;
     return 'enough';
   }
 
-  for (;;) await context.scope.persist(() => watch(context, { collection, since, limit }, take));
+  const onReach = (reached: boolean) => reached || setCurrent(false);
+  for (;;) await context.scope.persist(() => watch(context, { collection, since, limit }, take, onReach));
 }

@@ -1,7 +1,7 @@
 import { MINUTE, type Span } from '@/lib/days';
 import { addressOf, readPairedSensors } from '../monitor/pairing';
 import type { Db } from '../store';
-import { PAGING, REPORTED_KINDS } from './collections';
+import { PAGING, REPORTED_KINDS, type PulledKind } from './collections';
 import { isMember } from './context';
 import { readCursors } from './cursors';
 
@@ -30,8 +30,10 @@ export async function holdsSpan(db: Db, { userId, babyId, span, now, live }: Que
   });
   if (!fetched || live) return fetched;
 
-  const heardSince = Math.min(span.endAt, now - JUST_NOW);
-  if (cursors.some(({ since }) => since >= heardSince)) return true;
+  // Readings are the last to catch up, so they tell how far the phone has come. Without any, feeds do.
+  const sinceOf = (kind: PulledKind) => cursors.find((cursor) => cursor.kind === kind)?.since ?? 0;
+  if ((sinceOf('sampleBlock') || sinceOf('feed')) >= Math.min(span.endAt, now - JUST_NOW)) return true;
+
   // Out of reach, only the phone that the sensors talk to knows that it has missed no readings.
   for (const sensor of await readPairedSensors(db)) {
     const hasSentReadings = sensor.babyId === babyId && sensor.state !== 'connecting';

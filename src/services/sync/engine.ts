@@ -13,6 +13,8 @@ import { keepReleasing, keepSending } from './sender';
 const UNREACHABLE_AFTER = 3 * SECOND;
 /** Half of the time that a report has in all. */
 const RANGE_PATIENCE = 15 * SECOND;
+/** For a phone that lacks nothing as far as it knows, so that a weak signal does not hold a report up. */
+const NEWS_PATIENCE = 2 * SECOND;
 const RANGE_CHECKED_EVERY = 200;
 
 /** Set once the server has answered for the account's user, its memberships and each of those babies. */
@@ -80,14 +82,15 @@ export function startSync(options: SyncOptions): Sync {
     async ensureRange(babyId, range) {
       const { userId } = store;
       const shared = await store.read((db) => isMember(db, babyId, userId));
-      const giveUpAt = clock.now() + RANGE_PATIENCE;
+      const askedAt = clock.now();
       for (;;) {
         const now = clock.now();
         const live = !isOffline() && REPORTED_KINDS.every((kind) => account.isCurrent(babyId, kind));
         const whole = await store.read((db) =>
           holdsSpan(db, { userId, babyId, span: rangeSpan(range), now, live }),
         );
-        if ((whole && live) || !shared || isOffline() || now >= giveUpAt) return whole;
+        const waitedEnough = now - askedAt >= (whole ? NEWS_PATIENCE : RANGE_PATIENCE);
+        if ((whole && live) || !shared || isOffline() || waitedEnough) return whole;
         await scope.rest(RANGE_CHECKED_EVERY);
       }
     },

@@ -46,3 +46,5 @@ export const holdBaby = ({ db }: Tx, babyId: string) =>
 
 export const releaseHeld = ({ db }: Tx) =>
   db.update(outbox).set({ held: false }).where(eq(outbox.held, true));
+
+export const countHeld = async (db: Db): Promise<number> => db.$count(outbox, eq(outbox.held, true));

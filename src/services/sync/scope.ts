@@ -5,7 +5,7 @@ const FIRST_RETRY = SECOND;
 const LAST_RETRY = MINUTE;
 
 /** Starts something that calls `done` later, and gives a function that calls it off. */
-type Start<T> = (done: (value: T) => void) => () => void;
+type Start = (done: () => void) => () => void;
 
 /**
  * The lifetime of some background work: an account's or a baby's.
@@ -19,7 +19,7 @@ export class Scope {
     private readonly clock: Clock,
     private readonly onFailure: (error: unknown) => void,
     /** Tells that a failed job may now succeed. */
-    private readonly onChance: Start<void>,
+    private readonly onChance: Start,
   ) {}
 
   end(): void {
@@ -41,20 +41,21 @@ export class Scope {
     return child;
   }
 
-  /** Waits for `ms`, or less if `cutShort` calls back. */
-  rest(ms: number, cutShort?: Start<void>): Promise<void> {
+  /** Waits for `ms`, or less if any of `cutShort` calls back. */
+  rest(ms: number, ...cutShort: Start[]): Promise<void> {
     return new Promise((resolve) => {
       const done = () => {
         callOff();
         resolve();
       };
-      const started = [ms < Infinity ? this.clock.after(ms, done) : undefined, cutShort?.(done)];
-      const callOff = this.onEnd(() => started.forEach((stop) => stop?.()));
+      const started = cutShort.map((start) => start(done));
+      if (ms < Infinity) started.push(this.clock.after(ms, done));
+      const callOff = this.onEnd(() => started.forEach((stop) => stop()));
     });
   }
 
   /** Runs a job again after each failure, ever later, until it is through. */
-  async persist<T>(job: () => Promise<T>): Promise<T> {
+  async persist<T>(job: () => Promise<T>, ...otherChances: Start[]): Promise<T> {
     let delay = FIRST_RETRY;
     for (;;) {
       const startedAt = this.clock.now();
@@ -64,7 +65,7 @@ export class Scope {
         if (!this.ended) this.onFailure(error);
       }
       if (this.clock.now() - startedAt > LAST_RETRY) delay = FIRST_RETRY;
-      await this.rest(delay, this.onChance);
+      await this.rest(delay, this.onChance, ...otherChances);
       delay = Math.min(2 * delay, LAST_RETRY);
     }
   }

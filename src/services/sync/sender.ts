@@ -46,7 +46,7 @@ export async function keepSending(context: SyncContext): Promise<never> {
   scope.onEnd(onQueued(() => changes++));
   for (;;) {
     const changesBefore = changes;
-    const idleFor = await scope.persist(sendBatch);
+    const idleFor = await scope.persist(sendBatch, onQueued);
     if (idleFor > 0 && changes === changesBefore) await scope.rest(idleFor, onQueued);
   }
 }

@@ -77,3 +77,14 @@ test('a photo whose file is gone leaves the queue', async () => {
   await moment();
   expect([anna.count('outbox'), sam.count('notes'), sam.count('photos')]).toEqual([0, 1, 0]);
 });
+
+test('a photo that cannot be read holds nothing else up', async () => {
+  const { anna, sam, clock } = await syncedFamily();
+  anna.files.read = () => Promise.reject(new Error('EIO'));
+  await anna.restart();
+  await addPhoto(anna, 'arm', Uint8Array.of(1));
+  await clock.advance(HOUR / 6);
+  await writeNote(anna, 'rash', 'Rash on arm');
+  await clock.advance(500);
+  expect([sam.count('notes'), anna.count('outbox')]).toEqual([1, 1]);
+});

@@ -82,6 +82,19 @@ test('a phone that is cut off while it catches up does not pass the range off as
   expect([await ensureRange(sam, WEEK), sam.count('samples')]).toEqual([true, WEEK_OF_SAMPLES]);
 });
 
+test('a moment of signal that brings a note and no readings does not make the range whole', async () => {
+  const { anna, sam, database, moment } = await familyWithAWeek();
+  await writeNote(anna, 'rash', 'Rash on arm');
+  const result = database.result.bind(database);
+  database.result = (userId, query) => {
+    if (query.collection?.endsWith('sampleBlocks')) throw new Error('unavailable');
+    return result(userId, query);
+  };
+  sam.setOnline(true);
+  await moment();
+  expect([sam.count('notes'), await ensureRange(sam, WEEK)]).toEqual([1, false]);
+});
+
 test('without a signal only the phone that reads the sensors has today whole', async () => {
   const { anna, addPhone, phones, clock, moment } = await syncedFamily();
   for (const sensor of anna.rows('sensors'))
