@@ -1,9 +1,10 @@
 import { sum } from 'd3-array';
 import type { Quantity } from '@/lib/units';
 import { t } from '@/locales';
-import { tintOf, type ColorName, type Tone } from '@/theme';
+import type { ColorName } from '@/theme';
 import { BottomAxis, SideAxis } from './parts/Axes';
-import { Label, Shape, useCanvas } from './parts/canvas';
+import { FigureRow, StripRow, type Strip } from './parts/barFigures';
+import { Shape, useCanvas } from './parts/canvas';
 import { Hatching } from './parts/marks';
 import { across, boxesPath, down } from './parts/paths';
 import {
@@ -18,14 +19,14 @@ import { plotOf, valueScale } from './parts/plot';
 import { Readout } from './parts/Readout';
 import { textWidth } from './parts/textWidth';
 
-/** A row of figures under the bars, one for each period. */
-interface Strip {
-  title: string;
-  tone: Tone;
-  texts: readonly string[];
+export interface BarSeries {
+  color: ColorName;
+  outline?: ColorName;
 }
 
 interface Bar extends ChartPeriod {
+  /** In place of its date. */
+  label?: string;
   /** One for each series, stacked from the bottom up. */
   values: readonly number[] | null;
   /** Where the bar is an average of days, the lowest and highest of them. */
@@ -34,7 +35,7 @@ interface Bar extends ChartPeriod {
 
 interface BarChartProps {
   periods: readonly Bar[];
-  series: readonly { color: ColorName; outline?: ColorName }[];
+  series: readonly BarSeries[];
   quantity: Quantity;
   /** Left out when its figures do not fit. */
   strip?: Strip;
@@ -46,7 +47,9 @@ export function BarChart({ periods, series, quantity, strip }: BarChartProps) {
   const { step } = columnsOf(plotOf(canvas), periods.length);
   const fit = (texts: readonly string[]) => texts.every((text) => textWidth(text, fontSize) <= step - 1);
   const numbersDays =
-    periods.length > 7 && step >= fontSize * 1.45 && periods.every(({ from, to }) => from === to);
+    periods.length > 7 &&
+    step >= fontSize * 1.45 &&
+    periods.every(({ from, to, label }) => from === to && !label);
   const hasStrip = strip !== undefined && fit(strip.texts);
   const plot = plotOf(canvas, { left: 3.6, bottom: (numbersDays ? 2.9 : 2) + (hasStrip ? 1.9 : 0) });
   const columns = columnsOf(plot, periods.length);
@@ -79,6 +82,9 @@ export function BarChart({ periods, series, quantity, strip }: BarChartProps) {
     const { left, right, top, bottom } = columns.box(index, 4, y(extremes.max), y(extremes.min));
     return down(columns.x(index), top, bottom) + across(top, left, right) + across(bottom, left, right);
   });
+  const named = periods.flatMap(({ label }, index) => (label ? { x: columns.x(index), label } : []));
+  const dates =
+    named.length > 0 ? named : (numbersDays ? calendarTicks : periodTicks)(canvas, columns, periods);
 
   const read = (touchX: number) => {
     const index = columns.indexAt(touchX);
@@ -106,48 +112,13 @@ export function BarChart({ periods, series, quantity, strip }: BarChartProps) {
         stroke={stacked ? 'text' : (series[0]?.outline ?? series[0]?.color)}
         dash="2.5 2"
       />
-      <Shape d={whiskers.join('')} stroke="text" weight={0.6} />
-      <BottomAxis plot={plot} ticks={(numbersDays ? calendarTicks : periodTicks)(canvas, columns, periods)} />
+      <Shape d={whiskers.join('')} stroke="secondary" weight={0.5} />
+      <BottomAxis plot={plot} ticks={dates} />
       {labelled && (
         <FigureRow columns={columns} texts={texts} y={(index) => y(totals[index] ?? 0) - fontSize * 0.8} />
       )}
       {hasStrip && <StripRow columns={columns} {...strip} />}
       <Readout plot={plot} read={read} />
-    </>
-  );
-}
-
-function FigureRow({
-  columns,
-  texts,
-  y,
-}: {
-  columns: Columns;
-  texts: readonly string[];
-  y: (index: number) => number;
-}) {
-  return texts.map((text, index) =>
-    text ? (
-      <Label key={index} x={columns.x(index)} y={y(index)} anchor="middle" color="secondary">
-        {text}
-      </Label>
-    ) : null,
-  );
-}
-
-function StripRow({ columns, title, tone, texts }: Strip & { columns: Columns }) {
-  const { width, height, fontSize } = useCanvas();
-  const middle = height - fontSize * 0.85;
-  return (
-    <>
-      <Shape
-        d={boxesPath([{ left: 0, right: width, top: height - fontSize * 1.7, bottom: height }], 5)}
-        fill={tintOf(tone)}
-      />
-      <Label x={4} y={middle} color={tone} bold>
-        {title}
-      </Label>
-      <FigureRow columns={columns} texts={texts} y={() => middle} />
     </>
   );
 }

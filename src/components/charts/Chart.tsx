@@ -16,8 +16,12 @@ interface ChartProps {
   summary: string;
   /** Leaves touches to whatever holds the chart. */
   still?: boolean;
+  /** Shows a touched value over the heading above the chart, where it hides no data. That must hold no control. */
+  readsAbove?: boolean;
   children: ReactNode;
 }
+
+const HEADROOM = 44;
 
 /** A finger hides what it points at, so the reading stays a while after it lifts. */
 const READING_STAYS_MS = 5000;
@@ -27,14 +31,23 @@ const Text = ({ bold, ...text }: PenText) => (
 );
 
 /** Puts one drawing on a screen, in the theme's colours and the user's units. */
-export function Chart({ height, width: fixedWidth, summary, still, children }: ChartProps) {
+export function Chart({
+  height: ownHeight,
+  width: fixedWidth,
+  summary,
+  still,
+  readsAbove,
+  children,
+}: ChartProps) {
   const { colors } = useTheme();
   const format = useFormat();
   const [measured, setMeasured] = useState(0);
   const width = fixedWidth ?? measured;
+  const headroom = readsAbove ? HEADROOM : 0;
+  const height = ownHeight + headroom;
   const canvas = useMemo(
-    () => ({ Path, Text, colors, format, fontSize: typography.caption.fontSize, width, height }),
-    [colors, format, width, height],
+    () => ({ Path, Text, colors, format, fontSize: typography.caption.fontSize, width, height, headroom }),
+    [colors, format, width, height, headroom],
   );
 
   const picture = (
@@ -43,7 +56,7 @@ export function Chart({ height, width: fixedWidth, summary, still, children }: C
       role="img"
       aria-label={summary}
       collapsable={false}
-      style={{ height, width: fixedWidth ?? '100%' }}
+      style={{ height, width: fixedWidth ?? '100%', marginTop: -headroom }}
       onLayout={({ nativeEvent }) => setMeasured(Math.floor(nativeEvent.layout.width))}
     >
       {width > 0 && (

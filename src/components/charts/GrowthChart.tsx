@@ -42,8 +42,8 @@ function ageScale({ fontSize }: Canvas, plot: Box, youngest: number, oldest: num
   const most = Math.min(13, (plot.right - plot.left) / (fontSize * 3));
   const step =
     unit.steps.find((choice) => (reach - start) / choice <= most) ?? Math.ceil((reach - start) / most);
-  const [first, last] = [Math.floor(start / step) * step, Math.ceil(reach / step) * step];
-  const x = scaleLinear([first * unit.days, last * unit.days], [plot.left, plot.right]);
+  const [first, last] = [Math.ceil(start / step) * step, Math.ceil(reach / step) * step];
+  const x = scaleLinear([start * unit.days, last * unit.days], [plot.left, plot.right]);
   return { x, unit, lastDay: Math.round(last * unit.days), ages: range(first, last + 1, step) };
 }
 

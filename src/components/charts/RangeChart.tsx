@@ -3,7 +3,16 @@ import type { Quantity } from '@/lib/units';
 import { t } from '@/locales';
 import { BottomAxis, SideAxis } from './parts/Axes';
 import { Shape, useCanvas } from './parts/canvas';
-import { AlertMarks, Hatching, LimitLines, PeriodLine, type ChartAlert, type Limits } from './parts/marks';
+import {
+  AlertMarks,
+  Hatching,
+  LimitLines,
+  limitMargins,
+  PeriodLine,
+  type ChartAlert,
+  type LimitLabels,
+  type Limits,
+} from './parts/marks';
 import { boxesPath, type Point } from './parts/paths';
 import { columnsOf, periodDetail, periodTicks, type ChartPeriod } from './parts/periods';
 import { plotOf } from './parts/plot';
@@ -17,8 +26,7 @@ interface RangeChartProps {
   quantity: Quantity;
   limits?: Limits;
   alerts?: readonly ChartAlert[];
-  /** Off where a chart beside this one names the limits. */
-  namesLimits?: boolean;
+  limitLabels?: LimitLabels;
 }
 
 /** A vital's lowest, mean and highest reading for each hour, day, week or month. */
@@ -28,11 +36,11 @@ export function RangeChart({
   quantity,
   limits,
   alerts = [],
-  namesLimits = true,
+  limitLabels = 'inside',
 }: RangeChartProps) {
   const canvas = useCanvas();
   const { format } = canvas;
-  const plot = plotOf(canvas);
+  const plot = plotOf(canvas, limitMargins(limitLabels));
   const columns = columnsOf(plot, periods.length);
   const { y, ticks } = vitalScale(
     canvas,
@@ -97,13 +105,7 @@ export function RangeChart({
       <BottomAxis plot={plot} ticks={periodTicks(canvas, columns, periods)} />
       <Shape d={bars(false)} fill="vitalRange" />
       <Shape d={bars(true)} fill="card" stroke="vitalRange" weight={1.3} />
-      <LimitLines
-        plot={plot}
-        y={y}
-        quantity={quantity}
-        limits={limits}
-        labels={namesLimits ? 'inside' : 'none'}
-      />
+      <LimitLines plot={plot} y={y} quantity={quantity} limits={limits} labels={limitLabels} />
       <PeriodLine periods={periods} points={means} step={columns.step} color="vitals" />
       <AlertMarks marks={marks} />
       <Readout plot={plot} read={read} />

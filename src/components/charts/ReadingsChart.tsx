@@ -6,7 +6,16 @@ import type { ColorName } from '@/theme';
 import { BottomAxis, SideAxis } from './parts/Axes';
 import { Shape, useCanvas } from './parts/canvas';
 import { clockScale } from './parts/clock';
-import { AlertMarks, Hatching, LimitLines, Plate, type ChartAlert, type Limits } from './parts/marks';
+import {
+  AlertMarks,
+  Hatching,
+  LimitLines,
+  limitMargins,
+  Plate,
+  type ChartAlert,
+  type LimitLabels,
+  type Limits,
+} from './parts/marks';
 import { boxesPath, dotsPath, linePath, lonePoints, type Point } from './parts/paths';
 import { plotOf } from './parts/plot';
 import { Readout } from './parts/Readout';
@@ -24,8 +33,7 @@ interface ReadingsChartProps {
   color?: ColorName;
   limits?: Limits;
   alerts?: readonly ChartAlert[];
-  /** Off where a chart beside this one names the limits. */
-  namesLimits?: boolean;
+  limitLabels?: LimitLabels;
   highlight?: Span;
 }
 
@@ -39,12 +47,12 @@ export function ReadingsChart(props: ReadingsChartProps) {
     color = 'vitals',
     limits,
     alerts = [],
-    namesLimits = true,
+    limitLabels = 'inside',
     highlight,
   } = props;
   const canvas = useCanvas();
   const { format, fontSize } = canvas;
-  const plot = plotOf(canvas);
+  const plot = plotOf(canvas, limitMargins(limitLabels));
   const readings = props.points.filter(
     (point): point is TimedValue & { note?: string } => point.value !== null,
   );
@@ -90,13 +98,7 @@ export function ReadingsChart(props: ReadingsChartProps) {
       <SideAxis plot={plot} ticks={ticks} />
       <Hatching boxes={gaps} />
       <BottomAxis plot={plot} ticks={times} />
-      <LimitLines
-        plot={plot}
-        y={y}
-        quantity={quantity}
-        limits={limits}
-        labels={namesLimits ? 'inside' : 'none'}
-      />
+      <LimitLines plot={plot} y={y} quantity={quantity} limits={limits} labels={limitLabels} />
       {widest && widest.right - widest.left > fontSize * 7 && (
         <Plate x={(widest.left + widest.right) / 2} y={(plot.top + plot.bottom) / 2}>
           {t('charts.notTracked')}

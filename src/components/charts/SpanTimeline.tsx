@@ -40,7 +40,7 @@ export function SpanTimeline({ from, to, until = to, lanes, alerts = [] }: SpanT
       <Hatching boxes={gaps.map((gap) => ({ ...plot, left: x(gap.startAt), right: x(gap.endAt) }))} />
       <Lanes plot={plot} x={x} lanes={lanes} />
       <BottomAxis plot={plot} ticks={ticks} />
-      <AlertMarks marks={alerts.map(({ at }) => ({ x: x(Math.max(from, at)), y: plot.top / 2 }))} />
+      <AlertMarks marks={alerts.map(({ at }) => ({ x: x(Math.max(from, at)), y: plot.top - 7 }))} />
       <Readout plot={plot} read={read} />
     </>
   );

@@ -2,7 +2,7 @@ import type { Quantity } from '@/lib/units';
 import { BottomAxis, SideAxis } from './parts/Axes';
 import { Shape, useCanvas } from './parts/canvas';
 import { hourScale } from './parts/clock';
-import { Hatching, LimitLines, type Limits } from './parts/marks';
+import { Hatching, LimitLines, limitMargins, type Limits } from './parts/marks';
 import { bandPath, dotsPath, linePath, lonePoints, type Point } from './parts/paths';
 import { columnsOf } from './parts/periods';
 import { plotOf } from './parts/plot';
@@ -20,7 +20,7 @@ interface TypicalDayChartProps {
 /** A vital's lowest, mean and highest reading for each hour on the clock. */
 export function TypicalDayChart({ hours, quantity, limits, sharesAxis }: TypicalDayChartProps) {
   const canvas = useCanvas();
-  const plot = plotOf(canvas, { left: sharesAxis ? 1.6 : undefined, right: 5.6 });
+  const plot = plotOf(canvas, { left: sharesAxis ? 1.6 : undefined, ...limitMargins('beside') });
   const columns = columnsOf(plot, hours.length);
   const { y, ticks } = vitalScale(
     canvas,

@@ -40,12 +40,12 @@ export async function composeReport(store: Pick<Store, 'read'>, order: ReportOrd
 
   const body = bodyOf(paper);
   const sheets = planSheets(brief, sections, body, incomplete);
-  const report = { ...brief, titles: sheets.map(({ title }) => title) };
-  const pages = sheets.map(({ title, ...sheet }, index) => ({
-    title,
+  const report = { ...brief, titles: sheets.map((pieces) => pieces.map(({ subject }) => subject.title)) };
+  const pages = sheets.map((pieces, index) => ({
+    title: pieces[0]?.subject.title ?? '',
     markup: renderToStaticMarkup(
       <ReportContext value={report}>
-        <Sheet {...sheet} number={index + 1} body={body} />
+        <Sheet pieces={pieces} number={index + 1} body={body} />
       </ReportContext>,
     ),
   }));

@@ -18,11 +18,9 @@ export function bodyOf(paper: Paper): Size {
 export interface Block {
   min: number;
   max: number;
+  /** It grows only into room that the others cannot use. */
+  yields?: boolean;
   draw: (height: number, width: number) => ReactNode;
-}
-
-export interface PlacedBlock extends Block {
-  height: number;
 }
 
 export const fixedBlock = (height: number, content: ReactNode): Block => ({
@@ -35,25 +33,25 @@ export const fixedBlock = (height: number, content: ReactNode): Block => ({
 export const present = <Item>(items: readonly (Item | false | null | undefined | '' | 0)[]) =>
   items.filter((item): item is Item => Boolean(item));
 
-const GAP = { min: 8, max: 22 };
+const GAP = { min: 9, max: 26 };
 
-const heightOf = (blocks: readonly Block[], bound: 'min' | 'max') =>
+export const heightOf = (blocks: readonly Block[], bound: 'min' | 'max') =>
   sum(blocks, (block) => block[bound]) + GAP[bound] * (blocks.length - 1);
 
-/** Stretches all blocks, and the gaps between them, by the same share of what each can give. */
-export function fill(blocks: readonly Block[], room: number): { blocks: PlacedBlock[]; gap: number } {
+/** The share of its give that each block takes to fill the room. Under 0 they do not fit; over 1, room is left. */
+export function stretchOf(blocks: readonly Block[], room: number): number {
   const tightest = heightOf(blocks, 'min');
-  const share = Math.min(1, (room - tightest) / (heightOf(blocks, 'max') - tightest));
-  const stretch = ({ min, max }: typeof GAP) => Math.floor(min + (max - min) * share);
-  return { blocks: blocks.map((block) => ({ ...block, height: stretch(block) })), gap: stretch(GAP) };
+  const held = sum(blocks, ({ min, max, yields }) => (yields ? max - min : 0));
+  return (room - tightest) / (heightOf(blocks, 'max') - held - tightest);
 }
 
-/** One sheet's worth, or else two, cut where that leaves the least paper empty. */
-export function split(blocks: readonly Block[], room: number): (readonly Block[])[] {
-  if (heightOf(blocks, 'min') <= room) return [blocks];
-  const misfit = (run: readonly Block[]) =>
-    heightOf(run, 'min') > room ? Infinity : Math.max(0, room - heightOf(run, 'max')) ** 2;
-  const cuts = range(1, blocks.length).map((cut) => [blocks.slice(0, cut), blocks.slice(cut)] as const);
-  // A report may end above the foot of its last sheet, but a hole in its middle looks like a fault.
-  return [...(least(cuts, ([first, second]) => 4 * misfit(first) + misfit(second)) ?? [blocks])];
+/** Each block's height, and the gap between them. */
+export function fill(blocks: readonly Block[], room: number): { heights: number[]; gap: number } {
+  const share = Math.min(1, stretchOf(blocks, room));
+  const stretch = ({ min, max }: typeof GAP) => Math.floor(min + (max - min) * share);
+  const lack = Math.max(0, heightOf(blocks, 'max') - room);
+  return {
+    heights: blocks.map((block) => (block.yields ? Math.max(block.min, block.max - lack) : stretch(block))),
+    gap: stretch(GAP),
+  };
 }

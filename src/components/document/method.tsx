@@ -18,7 +18,11 @@ function setIn(look: keyof typeof FONT_SIZES, lines: MethodLine[], width: number
   const taller = (cut: number) => Math.max(sum(ems.slice(0, cut)), sum(ems.slice(cut)));
   const cut = least(range(lines.length, 0, -1), taller) ?? 1;
   const height = Math.ceil(PADDING[look] + (1.85 + taller(cut)) * fontSize);
-  return { fontSize, height, columns: [lines.slice(0, cut), lines.slice(cut)] };
+  return {
+    fontSize,
+    height,
+    columns: [lines.slice(0, cut), lines.slice(cut)].filter(({ length }) => length > 0),
+  };
 }
 
 /** The lines that close a report, on how these sections' figures are made. */
@@ -26,7 +30,6 @@ export function methodBlock(brief: Brief, sections: readonly Section[], width: n
   const lines: MethodLine[] = [
     { title: t('document.method.daysTitle'), text: t('document.method.days', { zone: brief.timeZone }) },
     ...sections.flatMap((section) => section.method(brief)),
-    { title: t('document.method.purposeTitle'), text: t('document.method.purpose') },
   ];
   const [tight, roomy] = [setIn('tight', lines, width), setIn('roomy', lines, width)];
 
@@ -34,7 +37,10 @@ export function methodBlock(brief: Brief, sections: readonly Section[], width: n
     const { fontSize, columns } = height >= roomy.height - PADDING.roomy + PADDING.tight ? roomy : tight;
     return (
       <div className="card method" style={{ fontSize: scaled(fontSize) }}>
-        <h2>{t('document.method.title')}</h2>
+        <hgroup>
+          <h2>{t('document.method.title')}</h2>
+          <small>{t('document.method.purpose')}</small>
+        </hgroup>
         <div>
           {columns.map((column, index) => (
             <div key={index}>
@@ -50,5 +56,5 @@ export function methodBlock(brief: Brief, sections: readonly Section[], width: n
     );
   }
 
-  return { min: tight.height, max: roomy.height, draw };
+  return { min: tight.height, max: roomy.height, yields: true, draw };
 }

@@ -22,7 +22,7 @@ export interface Brief {
 export interface Subject {
   title: string;
   tone: Tone;
-  icon: IconName;
+  icon?: IconName;
 }
 
 export interface Page extends Partial<Subject> {
@@ -60,13 +60,14 @@ export interface SectionContent {
   holds: string[];
   /** More for the summary page. */
   callout?: Block;
-  coverage?: Coverage;
+  /** How much was tracked, and of what. */
+  coverage?: Coverage & { name: string };
   diary?: DiaryLayer & { legend: LegendKey[] };
   pages: Page[];
 }
 
 /** All that one checkbox puts in a report. Nothing else reads the store, so an unchecked section cannot show. */
-export interface Section extends Subject {
+export interface Section extends Required<Subject> {
   /** Null when the range holds nothing. */
   read: (db: Db, brief: Brief) => Promise<SectionContent | null>;
   /** Says what is missing then. */

@@ -59,8 +59,8 @@ h3{font-size:13.5px;line-height:15px;color:${ink.text};padding-left:8px;border-l
 .hero span{font-size:17px;color:${ink.muted}}
 .hero i{font-size:11px;line-height:1}
 .hero em{margin-left:4px;line-height:1;font-style:normal;font-weight:700;color:var(--tone)}
-.empty{align-items:center;gap:8px;text-align:center;color:${ink.muted};white-space:pre-line;line-height:1.6}
-.empty h2{font-size:24px;color:${ink.secondary}}
+.empty{align-items:center;gap:3px;color:${ink.muted}}
+.empty h2{font-size:21px;color:${ink.secondary}}
 table{width:100%;border-spacing:0;white-space:nowrap;font-size:11px;line-height:13px}
 th,td{padding:2px 6px 0;text-align:right;border-bottom:thin solid ${ink.grid}}
 th{padding-bottom:3px;vertical-align:bottom;white-space:pre;border-color:${ink.outline}}
@@ -87,8 +87,7 @@ td.key{font-weight:700}
 .keys th:first-child,.keys .about{padding-left:0}
 .keys th:last-child,.keys td:last-child{padding-right:0}
 .keys tr:last-child td,.keys .about{border-color:${ink.hatching}}
-.keys .about{vertical-align:top;padding-top:5px;width:90px}
-.keys .alone{vertical-align:middle;padding-top:0}
+.keys .about{vertical-align:top;width:90px}
 .keys .amount b{font-size:14px}
 .keys .spark{padding-top:0;width:118px;text-align:center}
 .spark svg{width:106px;margin:auto}
@@ -99,6 +98,7 @@ td.key{font-weight:700}
 .callout .badge{margin-left:8px}
 .callout small{margin-left:auto}
 .method{padding:0 18px;gap:.5em}
+.method hgroup{display:flex;justify-content:space-between;align-items:baseline;white-space:nowrap}
 .method h2{font-size:1.5em}
 .method>div{display:flex;gap:22px}
 .method>div>div{flex:1;display:flex;flex-direction:column;gap:.6em}

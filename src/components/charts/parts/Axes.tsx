@@ -28,27 +28,44 @@ export function SideAxis({ plot, ticks, bare }: { plot: Box; ticks: ValueScale['
 export function BottomAxis({ plot, ticks }: { plot: Box; ticks: readonly Tick[] }) {
   const { fontSize, width } = useCanvas();
   const notches = ticks.map(({ x }) => down(x, plot.bottom, plot.bottom + 3)).join('');
-  const line = (text: string, x: number, row: number, bold: boolean) => {
-    const half = textWidth(text, fontSize) / 2;
-    const y = plot.bottom + fontSize * 1.1 * row;
-    return (
-      <Label
-        key={`${x} ${row}`}
-        x={clamp(x, half, width - half)}
-        y={y}
-        anchor="middle"
-        bold={bold}
-        color={bold ? 'text' : 'muted'}
-      >
-        {text}
-      </Label>
-    );
-  };
+
+  // A label stays inside the chart, and is left out where it would run into the one before it.
+  const labels: (Tick & { end: number })[] = [];
+  for (const tick of ticks) {
+    const half = textWidth(tick.label, fontSize) / 2;
+    const x = clamp(tick.x, half, width - half);
+    if (x - half > (labels[labels.length - 1]?.end ?? -1)) labels.push({ ...tick, x, end: x + half * 1.15 });
+  }
+
   return (
     <>
       <Shape d={across(plot.bottom, plot.left, plot.right) + notches} stroke="outline" />
-      {ticks.map(({ x, label, under }) => line(label, x, 1, Boolean(under)))}
-      {ticks.map(({ x, under }) => (under ? line(under, x, 2, true) : null))}
+      {labels.map(({ x, label, under }) => (
+        <Label
+          key={x}
+          x={x}
+          y={plot.bottom + fontSize * 1.1}
+          anchor="middle"
+          bold={Boolean(under)}
+          color={under ? 'text' : 'muted'}
+        >
+          {label}
+        </Label>
+      ))}
+      {labels.map(({ x, under }) =>
+        under ? (
+          <Label
+            key={x}
+            x={Math.min(x, width - fontSize)}
+            y={plot.bottom + fontSize * 2.2}
+            anchor="middle"
+            color="text"
+            bold
+          >
+            {under}
+          </Label>
+        ) : null,
+      )}
     </>
   );
 }

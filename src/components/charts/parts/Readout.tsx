@@ -27,7 +27,7 @@ export function Readout({ plot, read }: { plot: Box; read: (touchX: number) => R
   const centre = clamp(y !== undefined && y < tall + 6 ? aside : x, half, width - half);
   return (
     <>
-      <Shape d={down(x, plot.top, plot.bottom)} stroke="text" />
+      <Shape d={down(x, Math.min(tall, plot.top), plot.bottom)} stroke="text" />
       {y !== undefined && <Shape d={dotsPath([[x, y]], 5)} fill="text" stroke="card" weight={2} />}
       <Shape
         d={boxesPath([{ left: centre - half, right: centre + half, top: 0, bottom: tall }], 14)}

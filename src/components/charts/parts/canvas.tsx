@@ -31,6 +31,8 @@ export interface Canvas {
   fontSize: number;
   width: number;
   height: number;
+  /** How much of the height, at the top, is kept for the readout. */
+  headroom?: number;
 }
 
 export const CanvasContext = createContext<Canvas | null>(null);

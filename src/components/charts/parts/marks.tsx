@@ -52,12 +52,13 @@ interface PeriodLineProps {
   color: ColorName;
 }
 
-/** A line through whole periods, and a hollow point for each part day. */
+/** A line, and a hollow point for each part day. The line leaves those out, unless they are most of it. */
 export function PeriodLine({ periods, points, step, color }: PeriodLineProps) {
   const { fontSize } = useCanvas();
   const radius = fontSize > 10 && step > 12 ? 3.5 : 2;
-  const whole = points.map((point, index) => (periods[index]?.part ? null : point));
-  const parts = points.filter((_, index) => periods[index]?.part);
+  const parts = points.filter((point, index) => point && periods[index]?.part);
+  const mostlyParts = parts.length * 2 > points.filter(Boolean).length;
+  const whole = mostlyParts ? points : points.map((point, index) => (periods[index]?.part ? null : point));
   return (
     <>
       <Shape d={linePath(whole)} stroke={color} weight={1.5} />
@@ -75,12 +76,16 @@ export interface Limits {
   high: number | null;
 }
 
+export type LimitLabels = 'inside' | 'beside' | 'none';
+
+export const limitMargins = (labels: LimitLabels) => (labels === 'beside' ? { right: 5.6 } : {});
+
 interface LimitLinesProps {
   plot: Box;
   y: (value: number) => number;
   quantity: Quantity;
   limits?: Limits;
-  labels: 'inside' | 'beside' | 'none';
+  labels: LimitLabels;
 }
 
 export function LimitLines({ plot, y, quantity, limits, labels }: LimitLinesProps) {

@@ -66,18 +66,14 @@ function boxPath({ left, top, right, bottom }: Box, radius: number) {
 export const boxesPath = (boxes: readonly Box[], radius = 0) =>
   boxes.map((box) => boxPath(box, radius)).join('');
 
-const HATCH_STEP = 7;
-
 /** Diagonal lines cut to each box. An SVG pattern would double the PDF's size and printing time. */
 export function hatchPath(boxes: readonly Box[]) {
   let path = '';
   for (const { left, top, right, bottom } of boxes) {
+    // A large area is hatched more openly, so that it does not drown what was recorded.
+    const step = Math.min(right - left, bottom - top) > 40 ? 14 : 7;
     // Each line is x + y = sum, so the lines of boxes that touch run on unbroken.
-    for (
-      let sum = Math.ceil((left + top) / HATCH_STEP) * HATCH_STEP;
-      sum < right + bottom;
-      sum += HATCH_STEP
-    ) {
+    for (let sum = Math.ceil((left + top) / step) * step; sum < right + bottom; sum += step) {
       const from = Math.max(left, sum - bottom);
       const run = tenth(Math.min(right, sum - top) - from);
       path += `${at(from, sum - from)}l${run} ${-run}`;

@@ -5,11 +5,11 @@ import type { Canvas } from './canvas';
 import type { Box } from './paths';
 
 /** The area inside the axes. Margins are in ems, so that they follow the text's size. */
-export function plotOf({ width, height, fontSize }: Canvas, margins: Partial<Box> = {}): Box {
+export function plotOf({ width, height, fontSize, headroom = 0 }: Canvas, margins: Partial<Box> = {}): Box {
   const { left = 3, top = 0.8, right = 0.1, bottom = 2 } = margins;
   return {
     left: left * fontSize,
-    top: top * fontSize,
+    top: headroom + top * fontSize,
     right: width - right * fontSize,
     bottom: height - bottom * fontSize,
   };

@@ -1,14 +1,28 @@
-const NARROW = " iljtfrI1.,:;'’·!|()/";
-const WIDE = 'mwMW@%—…';
+// DM Sans's widths in ems, rounded up.
+const LATIN = {
+  0.2: "',.·",
+  0.26: ' !:;Iijl|’',
+  0.35: '1[]f°"',
+  0.4: '()/rt“”',
+  0.55: '*xz+-7<=>?FJLZaksv−',
+  0.59: '23EKPRSTYceghnouy',
+  0.64: '45689BXbdpq',
+  0.8: '%&CGOQw',
+  1: '#@MmW—…',
+};
+const EMS = new Map(
+  Object.entries(LATIN).flatMap(([ems, letters]) => [...letters].map((letter) => [letter, Number(ems)])),
+);
+
+const IDEOGRAPH = /[\u2E80-\uD7FF\uF900-\uFFEF]/;
 
 function emsOf(character: string) {
-  if (NARROW.includes(character)) return 0.33;
-  if (WIDE.includes(character)) return 0.98;
-  if (character.length > 1 || character >= '\u2190')
-    return character >= '\u2E80' && character < '\uD800' ? 1 : 1.25;
-  if (character >= '\u0370' && character < '\u2000') return 0.72;
-  return character >= 'A' && character <= 'Z' ? 0.69 : 0.59;
+  if (character < '\u2190') return EMS.get(character) ?? 0.72;
+  return IDEOGRAPH.test(character) ? 1 : 1.25;
 }
+
+/** How much wider bold text is. */
+export const BOLD = 1.07;
 
 /** A slightly generous guess, in any script. Neither SVG markup nor react-native-svg can measure text before drawing it. */
 export function textWidth(text: string, fontSize: number) {

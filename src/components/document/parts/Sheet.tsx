@@ -1,24 +1,27 @@
 import type { Size } from '@/lib/paper';
 import { t } from '@/locales';
 import { MARK_PATHS } from '@/mark';
-import type { Tone } from '@/theme';
-import { fill, type Block } from '../layout';
+import { textWidth } from '../../charts/parts/textWidth';
+import { fill } from '../layout';
+import type { Piece } from '../planSheets';
 import { scaled, toned } from '../styles';
 import { useReport } from './context';
 
+/** A longer name gets a line of its own in the header. */
+const NAME_IN_LINE_EMS = 19;
+
 interface SheetProps {
   number: number;
-  tone: Tone;
-  blocks: readonly Block[];
+  pieces: readonly Piece[];
   body: Size;
 }
 
-export function Sheet({ number, tone, body, ...content }: SheetProps) {
+export function Sheet({ number, pieces, body }: SheetProps) {
   const { baby, choice, format, frame, titles } = useReport();
-  const { blocks, gap } = fill(content.blocks, body.height);
+  const { heights, gap } = fill(pieces, body.height);
   return (
     <section className="sheet">
-      <div style={toned(tone)}>
+      <div>
         <header>
           <svg viewBox="0 0 100 100" aria-hidden>
             {MARK_PATHS.map((path) => (
@@ -29,7 +32,7 @@ export function Sheet({ number, tone, body, ...content }: SheetProps) {
           <span>{t('document.kind')}</span>
           <p>
             <bdi>{baby.name}</bdi>
-            {' · '}
+            {textWidth(baby.name, 1) < NAME_IN_LINE_EMS ? ' · ' : <br />}
             <span>
               {t('document.bornOn', { date: format.date(baby.birthDate) })}
               {' · '}
@@ -38,9 +41,9 @@ export function Sheet({ number, tone, body, ...content }: SheetProps) {
           </p>
         </header>
         <div className="blocks" style={{ gap: scaled(gap) }}>
-          {blocks.map(({ draw, height }, index) => (
-            <div key={index} style={{ height: scaled(height) }}>
-              {draw(height, body.width)}
+          {pieces.map(({ draw, subject }, index) => (
+            <div key={index} style={{ ...toned(subject.tone), height: scaled(heights[index] ?? 0) }}>
+              {draw(heights[index] ?? 0, body.width)}
             </div>
           ))}
         </div>

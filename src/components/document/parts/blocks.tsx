@@ -31,9 +31,7 @@ export const titleBlock = ({ title, icon }: Subject, notes: readonly string[]): 
   fixedBlock(
     38,
     <div className="title">
-      <span>
-        <Icon name={icon} />
-      </span>
+      <span>{icon && <Icon name={icon} />}</span>
       <h2>{title}</h2>
       <p>{notes.join('\n')}</p>
     </div>,
@@ -110,13 +108,13 @@ export const statsBlock = (stats: readonly Stat[]): Block => ({
   ),
 });
 
-export const emptyBlock = (title: string, lines: readonly string[]): Block => ({
-  min: 150,
-  max: 700,
+export const emptyBlock = (title: string, text: string, max: number): Block => ({
+  min: 72,
+  max,
   draw: () => (
     <div className="card empty">
       <h2>{title}</h2>
-      <p>{lines.join('\n')}</p>
+      <p>{text}</p>
     </div>
   ),
 });

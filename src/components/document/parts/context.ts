@@ -3,12 +3,13 @@ import { useRequired } from '@/context/required';
 import type { Brief } from '../section';
 
 interface Report extends Brief {
-  /** Each sheet's title, in order. */
-  titles: string[];
+  /** The titles of what stands on each sheet. */
+  titles: string[][];
 }
 
 export const ReportContext = createContext<Report | null>(null);
 
 export const useReport = () => useRequired(ReportContext);
 
-export const usePageNumber = (title: string) => useReport().titles.indexOf(title) + 1;
+export const usePageNumber = (title: string) =>
+  useReport().titles.findIndex((sheet) => sheet.includes(title)) + 1;

@@ -48,7 +48,7 @@ export function tableBlock<Row>({ columns: offered, rows, lookOf, cut, ...headin
             <tr style={{ height: scaled(headHeight) }}>
               {columns.map(({ head, look }, index) => (
                 <th key={index} className={look}>
-                  {head}
+                  {typeset(head)}
                 </th>
               ))}
             </tr>

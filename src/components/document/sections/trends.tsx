@@ -1,6 +1,5 @@
 import { dayOf } from '@/lib/days';
-import { keyFigure, valuesOf, type PeriodFigures, type Trend } from '@/lib/figures';
-import type { Format } from '@/lib/format';
+import { keyFigure, valuesOf, type Trend } from '@/lib/figures';
 import type { Quantity } from '@/lib/units';
 import { t } from '@/locales';
 import type { Tone } from '@/theme';
@@ -8,11 +7,11 @@ import { TrendChart } from '../../charts/TrendChart';
 import { present } from '../layout';
 import { chartBlock, type Stat } from '../parts/blocks';
 import { gapKey, partDayKey, type LegendKey } from '../parts/Legend';
-import { tableBlock, type Column } from '../parts/table';
 import { Amount } from '../parts/text';
+import { daysText } from '../parts/words';
 import type { Brief, KeyRow } from '../section';
 
-type Picked = number | null | undefined;
+export type Picked = number | null | undefined;
 
 /** One figure of a section, named once for the summary, the headline, a chart and the table. */
 export interface Measured<Row> {
@@ -21,10 +20,22 @@ export interface Measured<Row> {
   pick: (row: Row) => Picked;
 }
 
-export const daysText = (count: number) => t('format.days', { count });
+/** A trend's periods for a chart. Where most days are part days, the page says so, and only today is marked. */
+export const chartPeriods = <Stats,>({ frame }: Brief, { series, partDaysCounted }: Trend<Stats>) =>
+  series.map(({ from, to, endAt, partial, stats }) => ({
+    from,
+    to,
+    stats,
+    part: partial && (!partDaysCounted || endAt > frame.now),
+  }));
 
-export const cellOf = (format: Format, quantity: Quantity, value: Picked) =>
-  typeof value === 'number' ? format.value(quantity, value) : null;
+/** One feed or sleep as a bar, named by when it began. */
+export const sessionBar = ({ format }: Brief, at: number, values: number[]) => ({
+  from: dayOf(at),
+  to: dayOf(at),
+  label: format.time(at),
+  values,
+});
 
 export const trendRow = <Stats,>(
   trend: Trend<Stats>,
@@ -54,25 +65,18 @@ export const averageOf = <Stats,>({ whole, partDaysCounted }: Trend<Stats>) =>
 export const isListed = <Stats,>({ frame }: Brief, { whole }: Trend<Stats>) =>
   whole.daysWithData <= 2 && frame.days.length === frame.diary.length;
 
-export function trendBlock<Stats>(
-  { format, frame }: Brief,
-  trend: Trend<Stats>,
-  figure: Measured<Stats>,
-  tone: Tone,
-) {
+export function trendBlock<Stats>(brief: Brief, trend: Trend<Stats>, figure: Measured<Stats>, tone: Tone) {
   const { label, quantity, pick } = figure;
-  const periods = valuesOf(trend.series, pick);
+  const { format, frame } = brief;
+  const periods = chartPeriods(brief, trend).map((period) => ({
+    ...period,
+    value: period.stats ? (pick(period.stats) ?? null) : null,
+  }));
   if (periods.every(({ value }) => value === null)) return null;
-  const unit =
-    quantity === 'score'
-      ? t('document.ownScore')
-      : quantity === 'duration'
-        ? t('document.hours')
-        : format.unit(quantity);
   return chartBlock(
     {
       title: label,
-      note: `${t(`document.each.${frame.grain}`)}, ${unit}`,
+      note: `${t(`document.each.${frame.grain}`)}, ${quantity === 'duration' ? t('document.hours') : format.unit(quantity)}`,
       legend: periods.some(({ part }) => part) ? [partDayKey(tone)] : [],
     },
     [80, 200],
@@ -91,65 +95,3 @@ export const barKeys = (
     bars.some(({ values, part }) => values && part) && partDayKey(outline, 'dashedBox'),
     bars.some(({ values }) => !values) && gapKey(t('common.noData')),
   ]);
-
-export interface StatsColumn<Stats> {
-  head: string;
-  /** Without one it is a count. */
-  quantity?: Quantity;
-  pick: (stats: Stats) => Picked;
-}
-
-/** A row for each period of the range, and one for all of it. */
-export function periodTable<Stats>(
-  { format, frame }: Brief,
-  trend: Trend<Stats>,
-  columns: StatsColumn<Stats>[],
-) {
-  const grain = frame.tableGrain;
-  function nameOf(period: PeriodFigures<Stats>) {
-    const { from, to, endAt } = period;
-    if (period === trend.whole) return t('document.table.whole');
-    if (grain === 'day') return format.date(from, 'weekdayShort');
-    if (grain === 'month' && from.endsWith('-01') && dayOf(endAt).endsWith('-01'))
-      return format.date(from, 'monthYear');
-    return format.range(from, to, { year: grain !== 'week' });
-  }
-  const figureColumn = ({ head, quantity, pick }: StatsColumn<Stats>): Column<PeriodFigures<Stats>> => ({
-    head,
-    optional: true,
-    cell({ stats }) {
-      const value = stats ? pick(stats) : null;
-      return quantity
-        ? cellOf(format, quantity, value)
-        : typeof value === 'number' && format.number(value, 1);
-    },
-  });
-  return tableBlock<PeriodFigures<Stats>>({
-    title: t(`document.by.${grain}`),
-    note: t(
-      trend.partDays.length === 0
-        ? 'document.table.averages'
-        : trend.partDaysCounted
-          ? 'document.table.withParts'
-          : 'document.table.withoutParts',
-    ),
-    rows: [...trend.table, trend.whole],
-    lookOf: (period) => (period === trend.whole ? 'total' : period.daysCounted === 0 ? 'faint' : undefined),
-    columns: [
-      { head: t(`document.table.${grain}`), cell: nameOf },
-      {
-        head: t('document.table.counted'),
-        cell: ({ daysCounted, days }) => t('document.table.someOf', { some: daysCounted, all: days }),
-      },
-      ...columns.map(figureColumn),
-    ],
-  });
-}
-
-/** For a list in order of time that keeps its latest rows. */
-export const keepLatest = <Row,>(rows: readonly Row[]) => ({
-  fewest: 8,
-  most: 24,
-  keep: (count: number) => rows.slice(-count),
-  leftOut: (count: number) => t('document.table.earlierLeftOut', { count }),
-});

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 import { daysBetween } from '@/lib/days';
 import { t } from '@/locales';
-import { textWidth } from '../../charts/parts/textWidth';
+import { BOLD, textWidth } from '../../charts/parts/textWidth';
 import { fixedBlock, type Block } from '../layout';
 import { lineCount } from '../parts/lines';
 import type { Brief } from '../section';
@@ -10,7 +10,7 @@ import { scaled } from '../styles';
 const FACTS_HEIGHT = 45;
 const FACT_GAP = 22;
 /** Fraunces Bold against DM Sans. */
-const DISPLAY_WIDTH = 1.17;
+const DISPLAY_WIDTH = 1.2;
 
 function factsOf({ baby, choice: { from, to }, format, frame, timeZone }: Brief) {
   const ageDays = daysBetween(baby.birthDate, to);
@@ -43,7 +43,11 @@ export function identityBlock(brief: Brief, width: number): Block {
     facts,
     ({ label, value, detail }) =>
       FACT_GAP +
-      Math.max(textWidth(label.toUpperCase(), 10.5), textWidth(value, 13.3), textWidth(detail, 10)),
+      Math.max(
+        textWidth(label.toUpperCase(), 10.5 * BOLD),
+        textWidth(value, 13 * BOLD),
+        textWidth(detail, 10),
+      ),
   );
   const sizeBeside = [44, 38, 32, 27].find((size) => textWidth(name, size * DISPLAY_WIDTH) <= width - taken);
   const linesAt = (size: number) => lineCount(name, size * DISPLAY_WIDTH, width);

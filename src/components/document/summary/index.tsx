@@ -2,7 +2,7 @@ import type { Coverage } from '@/lib/figures';
 import { t } from '@/locales';
 import { DiaryChart } from '../../charts/DiaryChart';
 import { present, type Block } from '../layout';
-import { beside, chartBlock, emptyBlock } from '../parts/blocks';
+import { beside, chartBlock } from '../parts/blocks';
 import { gapKey } from '../parts/Legend';
 import type { Brief, ReadSection, SectionContent } from '../section';
 import { coverageBlock } from './coverage';
@@ -36,18 +36,6 @@ function diaryBlock({ frame, format }: Brief, contents: readonly SectionContent[
 export function summaryBlocks(brief: Brief, sections: readonly ReadSection[], width: number): Block[] {
   const { question } = brief.choice;
   const contents = present(sections.map(({ content }) => content));
-  const keyFigures = keyFiguresBlock(sections, width);
-  if (contents.length === 0) {
-    return present([
-      question && questionBlock(question, width),
-      keyFigures,
-      emptyBlock(
-        t('common.noData'),
-        sections.map(({ emptyText }) => emptyText),
-      ),
-    ]);
-  }
-
   // Where two sections know the sensor's coverage, the later one, vitals, counts every kind of reading.
   const coverage = present(contents.map((content) => content.coverage)).pop();
   const coverageCard = (room: number) =>
@@ -62,7 +50,7 @@ export function summaryBlocks(brief: Brief, sections: readonly ReadSection[], wi
     question
       ? beside(questionBlock(question, shared * CARDS.share), coverageCard(shared * (1 - CARDS.share)), CARDS)
       : coverageCard(width),
-    keyFigures,
+    keyFiguresBlock(sections, width),
     ...contents.map(({ callout }) => callout),
     diaryBlock(brief, contents, coverage),
   ]);

@@ -14,11 +14,11 @@ import type { KeyRow, ReadSection } from '../section';
 import { scaled, toned } from '../styles';
 
 const HEAD_HEIGHT = 31;
-const ROW = { min: 21, max: 44 };
+const ROW = { min: 22, max: 44 };
 const SPARK_WIDTH = 106;
 
 /** A section's name and page take two rows, also where it has only one figure. */
-const rowsOf = ({ content }: ReadSection) => (content ? Math.max(2, content.rows.length) : 1.35);
+const rowsOf = ({ content }: ReadSection) => (content ? Math.max(2, content.rows.length) : 1);
 
 export function keyFiguresBlock(sections: readonly ReadSection[], width: number): Block {
   const footnote = present(sections.map(({ content }) => content?.footnote)).join(' ');
@@ -29,7 +29,7 @@ export function keyFiguresBlock(sections: readonly ReadSection[], width: number)
     max: fixed + rows * ROW.max,
     draw: (height) => (
       <>
-        <table className="keys">
+        <table className="keys" style={{ height: scaled(height - fixed + HEAD_HEIGHT) }}>
           <Head />
           {sections.map((section) => (
             <SectionRows
@@ -82,12 +82,13 @@ function SectionRows({
   const page = usePageNumber(title);
   const rows = content?.rows ?? [null];
   const rowHeight = Math.floor(height / rows.length);
+  const onFirstRow = { paddingTop: scaled(Math.min(rowHeight, ROW.max) / 2 - 8) };
   return (
     <tbody style={toned(tone)}>
       {rows.map((row, index) => (
         <tr key={index} style={{ height: scaled(rowHeight) }}>
           {index === 0 && (
-            <td className={content ? 'about' : 'about alone'} rowSpan={rows.length}>
+            <td className="about" style={onFirstRow} rowSpan={rows.length}>
               <span className="subject">
                 <Icon name={icon} />
                 {title}

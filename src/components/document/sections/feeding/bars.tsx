@@ -1,61 +1,85 @@
 import type { Extremes, FeedingFigures, FeedingStats } from '@/lib/figures';
+import type { Feed } from '@/lib/records';
+import type { Quantity } from '@/lib/units';
 import { t } from '@/locales';
-import { BarChart } from '../../../charts/BarChart';
+import { BarChart, type BarSeries } from '../../../charts/BarChart';
 import { chartBlock } from '../../parts/blocks';
 import type { Brief } from '../../section';
-import { barKeys } from '../trends';
+import { barKeys, chartPeriods, sessionBar } from '../trends';
 
-type Picker = (stats: FeedingStats) => { amount: number; extremes: Extremes; feeds: number } | null;
+interface Kind {
+  quantity: Quantity;
+  look: BarSeries;
+  perDay: (stats: FeedingStats) => { amount: number; extremes: Extremes; feeds: number } | null;
+  perFeed: (feed: FeedingFigures['diary'][number]) => number | null;
+}
+
+const KINDS: Record<Feed['source'], Kind> = {
+  bottle: {
+    quantity: 'volume',
+    look: { color: 'feedingBar' },
+    perDay: ({ bottle }) =>
+      bottle && { amount: bottle.mlPerDay, extremes: bottle.dayMl, feeds: bottle.feedsPerDay },
+    perFeed: ({ suckedMl }) => suckedMl,
+  },
+  breast: {
+    quantity: 'minutes',
+    look: { color: 'feedingTint', outline: 'feeding' },
+    perDay: ({ breast }) =>
+      breast && { amount: breast.minutesPerDay, extremes: breast.dayMinutes, feeds: breast.feedsPerDay },
+    perFeed: ({ minutes }) => minutes,
+  },
+};
 
 /** A day with feeds of the other kind only is a true zero. A day with no feed at all is a break. */
-function barsOf(brief: Brief, { series }: FeedingFigures, pick: Picker) {
-  const byDay = brief.frame.grain === 'day';
-  const picked = series.map(({ stats }) => stats && pick(stats));
-  const periods = series.map(({ from, to, partial, stats }, index) => ({
-    from,
-    to,
-    part: partial,
-    values: stats && [picked[index]?.amount ?? 0],
-    extremes: byDay ? undefined : picked[index]?.extremes,
-  }));
-  const digits = byDay || series.length > 26 ? 0 : 1;
-  const texts = series.map(({ stats }, index) =>
-    stats ? brief.format.number(picked[index]?.feeds ?? 0, digits) : '',
-  );
-  return { periods, strip: { title: t('document.feeding.feeds'), tone: 'feeding' as const, texts } };
-}
-
-export function bottleBars(brief: Brief, figures: FeedingFigures) {
-  const bars = barsOf(
-    brief,
-    figures,
-    ({ bottle }) => bottle && { amount: bottle.mlPerDay, extremes: bottle.dayMl, feeds: bottle.feedsPerDay },
-  );
+export function dailyBars(
+  brief: Brief,
+  figures: FeedingFigures,
+  source: Feed['source'],
+  heights: [number, number],
+) {
+  const { format, frame } = brief;
+  const { quantity, look, perDay } = KINDS[source];
+  const byDay = frame.grain === 'day';
+  const periods = chartPeriods(brief, figures).map(({ stats, ...period }) => {
+    const day = stats && perDay(stats);
+    return {
+      ...period,
+      values: stats && [day?.amount ?? 0],
+      extremes: byDay ? undefined : day?.extremes,
+      feeds: stats ? format.number(day?.feeds ?? 0, byDay ? 0 : 1) : '',
+    };
+  });
   return chartBlock(
     {
-      title: t('document.feeding.milkChart'),
-      note: t(`document.barUnit.${brief.frame.grain}`, { unit: brief.format.unit('volume') }),
-      legend: barKeys(brief, bars.periods, 'feeding'),
-    },
-    [125, 300],
-    <BarChart {...bars} series={[{ color: 'feedingBar' }]} quantity="volume" />,
-  );
-}
-
-export function breastBars(brief: Brief, figures: FeedingFigures, heights: [number, number]) {
-  const bars = barsOf(
-    brief,
-    figures,
-    ({ breast }) =>
-      breast && { amount: breast.minutesPerDay, extremes: breast.dayMinutes, feeds: breast.feedsPerDay },
-  );
-  return chartBlock(
-    {
-      title: t('document.feeding.breastChart'),
-      note: t(`document.barUnit.${brief.frame.grain}`, { unit: t('document.minutes') }),
-      legend: barKeys(brief, bars.periods, 'feeding'),
+      title: t(`document.feeding.eachDay.${source}`),
+      note: t(`document.barUnit.${frame.grain}`, { unit: format.unit(quantity) }),
+      legend: barKeys(brief, periods, 'feeding'),
     },
     heights,
-    <BarChart {...bars} series={[{ color: 'feedingTint', outline: 'feeding' }]} quantity="minutes" />,
+    <BarChart
+      periods={periods}
+      series={[look]}
+      quantity={quantity}
+      strip={{
+        title: t('document.feeding.feeds'),
+        tone: 'feeding',
+        texts: periods.map(({ feeds }) => feeds),
+      }}
+    />,
+  );
+}
+
+export function feedBars(brief: Brief, { diary }: FeedingFigures, source: Feed['source']) {
+  const { quantity, look, perFeed } = KINDS[source];
+  const feeds = diary.filter((feed) => feed.source === source);
+  return chartBlock(
+    { title: t(`document.feeding.eachFeed.${source}`), note: brief.format.unit(quantity) },
+    [110, 330],
+    <BarChart
+      periods={feeds.map((feed) => sessionBar(brief, feed.at, [perFeed(feed) ?? 0]))}
+      series={[look]}
+      quantity={quantity}
+    />,
   );
 }

@@ -15,16 +15,21 @@ import { beside, statsBlock } from '../../parts/blocks';
 import type { LegendKey } from '../../parts/Legend';
 import type { Brief, Section, SectionContent } from '../../section';
 import { averageOf, isListed, statOf, trendBlock, trendRow, type Measured } from '../trends';
-import { bottleBars, breastBars } from './bars';
+import { dailyBars, feedBars } from './bars';
+import { feedingLayer } from './diary';
 import { feedList, feedingTable } from './tables';
 
 const measures = () =>
   ({
-    milk: { label: t('document.feeding.milk'), quantity: 'volume', pick: ({ bottle }) => bottle?.mlPerDay },
+    milk: {
+      label: t('document.feeding.milk'),
+      quantity: 'volume',
+      pick: ({ bottle }) => bottle?.mlPerDay ?? 0,
+    },
     breast: {
       label: t('document.feeding.breast'),
       quantity: 'minutes',
-      pick: ({ breast }) => breast?.minutesPerDay,
+      pick: ({ breast }) => breast?.minutesPerDay ?? 0,
     },
     score: { label: t('document.feeding.score'), quantity: 'score', pick: ({ bottle }) => bottle?.score },
     flow: { label: t('document.feeding.flow'), quantity: 'flow', pick: ({ bottle }) => bottle?.flowMlMin },
@@ -71,13 +76,22 @@ function contentOf(
     ].slice(0, 4),
   );
 
+  const chief = bottle ? 'bottle' : 'breast';
+  const both = bottle && breast;
   function overTime() {
     const trends = perFeed.map(({ figure }) => trendBlock(brief, figures, figure, 'feeding'));
     const pair = (index: number) => trends[index] && beside(trends[index], trends[index + 1]);
-    if (!bottle) return [breastBars(brief, figures, [110, 320]), pair(0)];
-    return [bottleBars(brief, figures), pair(0), breast ? breastBars(brief, figures, [105, 190]) : pair(2)];
+    return [
+      dailyBars(brief, figures, chief, [125, 300]),
+      pair(0),
+      both ? dailyBars(brief, figures, 'breast', [105, 190]) : pair(2),
+    ];
   }
-  const detail = isListed(brief, figures) ? [feedList(brief, figures)] : overTime();
+  const feedByFeed = () => [
+    beside(feedBars(brief, figures, chief), both && feedBars(brief, figures, 'breast')),
+    feedList(brief, figures),
+  ];
+  const detail = isListed(brief, figures) ? feedByFeed() : overTime();
 
   const bottleFeeds = t('document.feeding.bottleFeeds', {
     count: totals.bottleFeeds,
@@ -87,28 +101,13 @@ function contentOf(
     count: totals.breastfeeds,
     number: format.number(totals.breastfeeds),
   });
-  const quantity = bottle ? 'volume' : 'minutes';
 
   return {
     caption: t('document.keys.average'),
     rows: [...daily, ...perFeed].map(({ row }) => row).slice(0, 3),
     footnote: figures.partDaysCounted ? t('document.feeding.withParts') : undefined,
     holds: present([bottle && bottleFeeds, breast && breastfeeds]),
-    diary: {
-      dots: figures.diary.map(({ at, source }) => ({ at, hollow: source === 'breast' })),
-      legend: present<LegendKey>([
-        bottle && { label: t('document.feeding.source.bottle'), mark: 'dot', color: 'feeding' },
-        breast && { label: t('document.feeding.source.breast'), mark: 'dot', outline: 'feeding' },
-      ]),
-      column: {
-        title: t(bottle ? 'document.feeding.bottleColumn' : 'document.feeding.breastColumn', {
-          unit: format.unit(quantity),
-        }),
-        cells: figures.byDay
-          .slice(-brief.frame.diary.length)
-          .map((day) => ({ ...day, text: format.value(quantity, bottle ? day.bottleMl : day.breastMin) })),
-      },
-    },
+    diary: feedingLayer(brief, figures),
     pages: [
       {
         notes: present([

@@ -4,7 +4,7 @@ import type { Quantity } from '@/lib/units';
 import { t } from '@/locales';
 import { tableBlock, type Column } from '../../parts/table';
 import type { Brief } from '../../section';
-import { cellOf, keepLatest, periodTable } from '../trends';
+import { cellOf, keepLatest, averagesTable } from '../tables';
 
 type Feed = FeedingFigures['diary'][number];
 
@@ -27,7 +27,7 @@ const headed = (format: Format, name: keyof typeof QUANTITIES) => ({
 
 export function feedingTable(brief: Brief, figures: FeedingFigures) {
   const { format } = brief;
-  return periodTable(brief, figures, [
+  return averagesTable(brief, figures, [
     { ...headed(format, 'milk'), pick: ({ bottle }) => bottle?.mlPerDay },
     { head: t('document.feeding.columns.bottles'), pick: ({ bottle }) => bottle?.feedsPerDay },
     { ...headed(format, 'size'), pick: ({ bottle }) => bottle?.mlPerFeed },

@@ -7,14 +7,12 @@ import { present } from '../../layout';
 import { beside, chartBlock, statsBlock, type Stat } from '../../parts/blocks';
 import type { LegendKey } from '../../parts/Legend';
 import { Amount } from '../../parts/text';
+import { dateText, daysText } from '../../parts/words';
 import type { Brief, KeyRow, Section, SectionContent } from '../../section';
 import { entriesTable } from './table';
 
-function rowOf(
-  { format, frame }: Brief,
-  measure: Measure,
-  { points, latest, halves }: MeasureFigures,
-): KeyRow {
+function rowOf(brief: Brief, measure: Measure, { points, latest, halves }: MeasureFigures): KeyRow {
+  const { format, frame } = brief;
   const newestFirst = [...points].reverse();
   return {
     label: t(`document.growth.short.${measure}`),
@@ -27,15 +25,16 @@ function rowOf(
       ({ from, to }) => newestFirst.find(({ date }) => from <= date && date <= to)?.value ?? null,
     ),
     dotted: true,
-    basis: latest ? format.date(latest.date, 'dayMonth') : '',
+    basis: latest ? dateText(brief, latest.date) : '',
   };
 }
 
-function statOf({ format }: Brief, measure: Measure, { latest, gain }: MeasureFigures): Stat {
+function statOf(brief: Brief, measure: Measure, { latest, gain }: MeasureFigures): Stat {
+  const { format } = brief;
   const name = t(`document.growth.name.${measure}`);
   if (!latest) return { label: name, value: null };
   return {
-    label: t('document.growth.on', { name, date: format.date(latest.date, 'dayMonth') }),
+    label: t('document.growth.on', { name, date: dateText(brief, latest.date) }),
     value: <Amount quantity={measure} value={latest.value} />,
     accent:
       latest.percentile !== null &&
@@ -44,8 +43,8 @@ function statOf({ format }: Brief, measure: Measure, { latest, gain }: MeasureFi
       gain &&
       t(gain.perWeek === null ? 'document.growth.changeSince' : 'document.growth.gainSince', {
         change: `${format.changeValue(gainQuantity(measure), gain.perWeek ?? gain.change)} ${format.unit(gainQuantity(measure))}`,
-        date: format.date(gain.since, 'dayMonth'),
-        days: t('format.days', { count: gain.days }),
+        date: format.date(gain.since, gain.days > 300 ? 'dayMonthYear' : 'dayMonth'),
+        days: daysText(gain.days),
       }),
   };
 }

@@ -23,8 +23,12 @@ function columnsOf(format: Format, measure: Measure): Column<GrowthEntry>[] {
     },
     {
       head: t('document.growth.columns.gain', { unit: format.unit(gained) }),
-      cell: ({ [measure]: point }) =>
-        typeof point?.gain?.perWeek === 'number' && format.changeValue(gained, point.gain.perWeek),
+      cell({ [measure]: point }) {
+        if (!point?.gain) return null;
+        const { perWeek, change, days } = point.gain;
+        if (perWeek !== null) return format.changeValue(gained, perWeek);
+        return t('document.growth.changeIn', { change: format.changeValue(gained, change), days });
+      },
     },
   ];
 }

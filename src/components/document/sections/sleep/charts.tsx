@@ -6,7 +6,7 @@ import { Hypnogram, stageLook } from '../../../charts/Hypnogram';
 import { chartBlock } from '../../parts/blocks';
 import type { LegendKey } from '../../parts/Legend';
 import type { Brief } from '../../section';
-import { barKeys } from '../trends';
+import { barKeys, chartPeriods, sessionBar } from '../trends';
 
 export const DEEPEST_FIRST: Stage[] = ['deep', 'light', 'rem', 'awake'];
 
@@ -15,13 +15,13 @@ export const stagesIn = (minutes: Record<Stage, number>) =>
 
 const stageKey = (stage: Stage): LegendKey => ({ ...stageLook(stage), mark: 'box' });
 
-export function stageBars(brief: Brief, { series }: SleepFigures) {
+export function stageBars(brief: Brief, figures: SleepFigures) {
   const { grain } = brief.frame;
-  const stages = DEEPEST_FIRST.filter((stage) => series.some(({ stats }) => stats?.stagesPerDay[stage]));
-  const periods = series.map(({ from, to, partial, stats }) => ({
-    from,
-    to,
-    part: partial,
+  const stages = DEEPEST_FIRST.filter((stage) =>
+    figures.series.some(({ stats }) => stats?.stagesPerDay[stage]),
+  );
+  const periods = chartPeriods(brief, figures).map(({ stats, ...period }) => ({
+    ...period,
     values: stats && stages.map((stage) => stats.stagesPerDay[stage]),
     extremes: grain === 'day' ? undefined : stats?.dayMinutes,
   }));
@@ -35,6 +35,27 @@ export function stageBars(brief: Brief, { series }: SleepFigures) {
     <BarChart periods={periods} series={stages.map(stageLook)} quantity="duration" />,
   );
 }
+
+export const sleepBars = (brief: Brief, { diary }: SleepFigures) =>
+  chartBlock(
+    {
+      title: t('document.sleep.stagesChart'),
+      note: t('document.hours'),
+      legend: DEEPEST_FIRST.map(stageKey),
+    },
+    [100, 270],
+    <BarChart
+      periods={diary.map((sleep) =>
+        sessionBar(
+          brief,
+          sleep.startAt,
+          DEEPEST_FIRST.map((stage) => sleep[`${stage}Min`]),
+        ),
+      )}
+      series={DEEPEST_FIRST.map(stageLook)}
+      quantity="duration"
+    />,
+  );
 
 export function nightBlock({ format }: Brief, { startAt, endAt, stages, sleeps }: Night) {
   const staged = sleeps.some((sleep) => sleep.stages);

@@ -5,7 +5,7 @@ import { present } from '../../layout';
 import { beside, statsBlock } from '../../parts/blocks';
 import type { Brief, Section, SectionContent } from '../../section';
 import { averageOf, isListed, statOf, trendBlock, trendRow, type Measured } from '../trends';
-import { nightBlock, stageBars } from './charts';
+import { nightBlock, sleepBars, stageBars } from './charts';
 import { sleepList, sleepTable } from './tables';
 
 const measures = () =>
@@ -44,7 +44,7 @@ function contentOf(brief: Brief, figures: SleepFigures, stats: SleepStats): Sect
   const night = latestNight && nightBlock(brief, latestNight);
   const scores = trendBlock(brief, figures, of.score, 'sleep');
   const detail = isListed(brief, figures)
-    ? [night, sleepList(brief, figures)]
+    ? [night, sleepBars(brief, figures), sleepList(brief, figures)]
     : [
         stageBars(brief, figures),
         scores && beside(scores, trendBlock(brief, figures, of.longest, 'sleep')),
@@ -56,7 +56,10 @@ function contentOf(brief: Brief, figures: SleepFigures, stats: SleepStats): Sect
     rows: [perDay, longest, score],
     footnote: partDaysCounted ? t('document.sleep.withParts') : undefined,
     holds: [sessions],
-    coverage: coverage.minutes > 0 ? coverage : undefined,
+    // A log that was kept by hand says nothing of the hours between sleeps, so they are not gaps.
+    coverage: latestNight?.sleeps.some(({ stages }) => stages)
+      ? { ...coverage, name: t('document.sleep.stages') }
+      : undefined,
     diary: {
       bars: figures.diary,
       legend: [{ label: t('document.sleep.title'), mark: 'box', color: 'diarySleep' }],

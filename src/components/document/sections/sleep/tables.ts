@@ -3,11 +3,11 @@ import type { SleepFigures, SleepRow, SleepStats } from '@/lib/figures';
 import { t } from '@/locales';
 import { tableBlock } from '../../parts/table';
 import type { Brief } from '../../section';
-import { keepLatest, periodTable, type StatsColumn } from '../trends';
+import { keepLatest, averagesTable, type StatsColumn } from '../tables';
 import { DEEPEST_FIRST, stagesIn } from './charts';
 
 export const sleepTable = (brief: Brief, figures: SleepFigures, whole: SleepStats) =>
-  periodTable(brief, figures, [
+  averagesTable(brief, figures, [
     { head: t('document.sleep.columns.perDay'), quantity: 'duration', pick: (stats) => stats.minutesPerDay },
     ...stagesIn(whole.stagesPerDay).map((stage): StatsColumn<SleepStats> => ({
       head: t(stage === 'awake' ? 'document.sleep.columns.awake' : `charts.stages.${stage}`),
@@ -22,6 +22,7 @@ export const sleepTable = (brief: Brief, figures: SleepFigures, whole: SleepStat
 export const sleepList = ({ format }: Brief, { diary }: SleepFigures) =>
   tableBlock<SleepRow>({
     title: t('document.sleep.list'),
+    note: t('document.sleep.listNote'),
     rows: diary,
     cut: keepLatest(diary),
     columns: [

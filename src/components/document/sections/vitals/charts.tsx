@@ -9,8 +9,8 @@ import { TypicalDayChart } from '../../../charts/TypicalDayChart';
 import { fixedBlock, present, type Block } from '../../layout';
 import { beside, chartBlock } from '../../parts/blocks';
 import { alertLabel, gapKey, Legend, partDayKey, type LegendKey } from '../../parts/Legend';
+import { daysText } from '../../parts/words';
 import type { Brief } from '../../section';
-import { daysText } from '../trends';
 
 const NOTHING = { min: null, mean: null, max: null };
 
@@ -77,7 +77,7 @@ function chartsOf(
         until={frame.now}
         points={points}
         alerts={alerts}
-        namesLimits={alone}
+        limitLabels={alone ? 'beside' : 'none'}
       />
     ) : (
       <RangeChart
@@ -89,7 +89,7 @@ function chartsOf(
           ...(stats ?? NOTHING),
         }))}
         alerts={alerts}
-        namesLimits={alone}
+        limitLabels={alone ? 'beside' : 'none'}
       />
     ),
   );

@@ -8,9 +8,12 @@ import { present } from '../../layout';
 import { beside, chartBlock, emptyBlock } from '../../parts/blocks';
 import { AlertBadge, alertLabel } from '../../parts/Legend';
 import { tableBlock } from '../../parts/table';
+import { dateText, daysText, needsYear } from '../../parts/words';
 import type { Brief, Page } from '../../section';
-import { daysText } from '../trends';
-import { gapsTable, limitsTable } from './tables';
+import { gapsTable, limitsTable, readingsTable } from './tables';
+
+/** With no more episodes than this, and none to draw, the page has room for a table of readings. */
+const FEWEST_ROWS = 5;
 
 export const readingText = (format: Format, { metric }: Episode, value: number | null) =>
   metric === 'position' || value === null ? null : format.quantity(metric, value);
@@ -25,13 +28,18 @@ export function mostTelling({ alerts, episodeCharts }: VitalsFigures, count: num
   const ranked = present([
     ...episodeCharts.map(({ episode }) => episode),
     ...furthest,
-    ...sort(alerts, ({ minutes }) => -minutes),
+    ...sort(
+      alerts,
+      ({ minutes }) => -minutes,
+      ({ number }) => -number,
+    ),
   ]);
   const kept = [...new Set(ranked.map(({ number }) => number))].slice(0, count);
   return alerts.filter(({ number }) => kept.includes(number));
 }
 
-function episodesTable({ format, frame }: Brief, figures: VitalsFigures) {
+function episodesTable(brief: Brief, figures: VitalsFigures) {
+  const { format } = brief;
   const { alerts } = figures;
   const badged = alerts.every(alertLabel);
   function outcome({ missed, acknowledged }: Episode) {
@@ -42,7 +50,7 @@ function episodesTable({ format, frame }: Brief, figures: VitalsFigures) {
     title: t('document.alerts.table'),
     rows: alerts,
     cut: {
-      fewest: 9,
+      fewest: figures.episodeCharts.length > 0 ? 9 : FEWEST_ROWS,
       most: 20,
       keep: (count) => mostTelling(figures, count),
       leftOut: (count) => t('document.alerts.leftOut', { count }),
@@ -55,8 +63,7 @@ function episodesTable({ format, frame }: Brief, figures: VitalsFigures) {
       {
         head: t('document.alerts.columns.time'),
         look: 'left',
-        cell: ({ startAt }) =>
-          format.dateTime(startAt, frame.days.length > 366 ? 'dayMonthYear' : 'weekdayShort'),
+        cell: ({ startAt }) => format.dateTime(startAt, needsYear(brief) ? 'dayMonthYear' : 'weekdayShort'),
       },
       {
         head: t('document.alerts.columns.reading'),
@@ -86,13 +93,14 @@ function episodesTable({ format, frame }: Brief, figures: VitalsFigures) {
   });
 }
 
-function episodeChart({ format, frame }: Brief, { episode, startAt, endAt, points }: EpisodeChart) {
+function episodeChart(brief: Brief, { episode, startAt, endAt, points }: EpisodeChart) {
+  const { format, frame } = brief;
   const { number, metric, side, limit, extreme, minutes } = episode;
   const peak = points.find(({ value }) => value === extreme);
   return chartBlock(
     {
       title: t('document.alerts.episode', { number }),
-      note: `${t(`vitals.name.${metric}`)}, ${format.unit(metric)} ${t('document.vitals.eachMinute')} · ${format.date(episode.startAt, 'dayMonth')}`,
+      note: `${t(`vitals.name.${metric}`)}, ${format.unit(metric)} ${t('document.vitals.eachMinute')} · ${dateText(brief, episode.startAt)}`,
     },
     [105, 240],
     <ReadingsChart
@@ -121,8 +129,8 @@ export function alertsPage(brief: Brief, figures: VitalsFigures): Page {
     blocks: present([
       alerts.length > 0
         ? episodesTable(brief, figures)
-        : emptyBlock(t('document.alerts.none'), [t('document.alerts.noneText')]),
-      longest && beside(longest, next),
+        : emptyBlock(t('document.alerts.none'), t('document.alerts.noneText'), 120),
+      longest ? beside(longest, next) : alerts.length <= FEWEST_ROWS && readingsTable(brief, figures),
       beside(limitsTable(brief, figures), gapsTable(brief, coverage)),
     ]),
   };

@@ -47,9 +47,9 @@ function contentOf(brief: Brief, figures: VitalsFigures, samples: Sample[]): Sec
   return {
     caption: t('document.keys.average'),
     rows: measured.map(({ row }) => row),
-    holds: [t('document.vitals.fullDays', { count: coverage.fullDays })],
-    coverage,
-    callout: alertsCallout(figures),
+    holds: [],
+    coverage: { ...coverage, name: t('document.vitals.sensor') },
+    callout: alertsCallout(alerts),
     diary: {
       alerts: alerts.map((episode) => ({ at: episode.startAt, label: alertLabel(episode) })),
       legend:

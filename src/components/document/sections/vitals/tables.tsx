@@ -1,13 +1,14 @@
 import { sort, sum } from 'd3-array';
-import { MINUTE, type Span } from '@/lib/days';
-import type { Coverage, PositionSplit, VitalsFigures } from '@/lib/figures';
-import { METRICS, POSITIONS, type Metric } from '@/lib/samples';
+import type { Span } from '@/lib/days';
+import { minutesOf, type Coverage, type PositionSplit, type VitalsFigures } from '@/lib/figures';
+import { METRICS, POSITIONS, VITALS, type Metric } from '@/lib/samples';
 import { t } from '@/locales';
 import { ShareBar } from '../../../charts/ShareBar';
 import { Figure } from '../../parts/Figure';
 import { tableBlock, type Column } from '../../parts/table';
+import { lengthText, needsYear } from '../../parts/words';
 import type { Brief } from '../../section';
-import { cellOf } from '../trends';
+import { byPeriod, cellOf, rowsOf } from '../tables';
 
 type PositionRow = PositionSplit & { name: string };
 
@@ -70,24 +71,48 @@ export function limitsTable({ format, frame }: Brief, { limits, alerts }: Vitals
   });
 }
 
-export function gapsTable({ format, frame }: Brief, { gaps }: Coverage) {
+export function readingsTable(brief: Brief, figures: VitalsFigures) {
+  const { format } = brief;
+  const rows = rowsOf(figures.heartRate).map((period, index) => ({
+    ...period,
+    index,
+    daysCounted: Math.max(...VITALS.map((vital) => rowsOf(figures[vital])[index]?.daysWithData ?? 0)),
+  }));
+  const columns = VITALS.flatMap((vital) =>
+    (['mean', 'min', 'max'] as const).map((figure): Column<(typeof rows)[number]> => ({
+      head: t(`document.vitals.columns.${figure}`, {
+        name: t(`document.vitals.short.${vital}`),
+        unit: format.unit(vital),
+      }),
+      look: figure === 'mean' ? 'key ruled' : undefined,
+      optional: true,
+      cell: ({ index }) => cellOf(format, vital, rowsOf(figures[vital])[index]?.stats?.[figure]),
+    })),
+  );
+  return byPeriod(brief, t('document.vitals.allReadings'), rows, columns);
+}
+
+export function gapsTable(brief: Brief, { gaps }: Coverage) {
   if (gaps.length === 0) return null;
-  const minutes = ({ startAt, endAt }: Span) => (endAt - startAt) / MINUTE;
-  const when = (at: number) => (frame.days.length > 366 ? format.date(at) : format.dateTime(at));
+  const { format } = brief;
+  const when = (at: number) => (needsYear(brief) ? format.date(at) : format.dateTime(at));
   return tableBlock<Span>({
     title: t('charts.notTracked'),
-    note: t('document.alerts.gapTotal', { count: gaps.length, total: format.duration(sum(gaps, minutes)) }),
+    note: t('document.alerts.gapTotal', {
+      count: gaps.length,
+      total: lengthText(format, sum(gaps, minutesOf)),
+    }),
     rows: gaps,
     cut: {
       fewest: METRICS.length,
       most: METRICS.length,
-      keep: (count) => sort(sort(gaps, (gap) => -minutes(gap)).slice(0, count), ({ startAt }) => startAt),
+      keep: (count) => sort(sort(gaps, (gap) => -minutesOf(gap)).slice(0, count), ({ startAt }) => startAt),
       leftOut: (count) => t('document.alerts.gapsLeftOut', { count }),
     },
     columns: [
       { head: t('document.table.from'), cell: ({ startAt }) => when(startAt) },
       { head: t('document.table.to'), look: 'left', cell: ({ endAt }) => when(endAt) },
-      { head: t('document.table.length'), cell: (gap) => format.duration(minutes(gap)) },
+      { head: t('document.table.length'), cell: (gap) => lengthText(format, minutesOf(gap)) },
     ],
   });
 }
