@@ -6,11 +6,6 @@ import { Button, DateField, Sheet, TimeField, UiProviders, useToast } from '@/co
 import { UserContext } from '@/context/account';
 
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: { Light: 'light' } }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 
 async function show(element) {
   render(
