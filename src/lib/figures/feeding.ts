@@ -5,17 +5,10 @@ import { extremesOf, isUnfinished, ratioOf, totalOf, trendOf } from './trend';
 import type { Extremes, Frame, Trend } from './types';
 
 /** What the figures need of a feed. */
-export const FEED_FIELDS = [
-  'startAt',
-  'endAt',
-  'ongoing',
-  'source',
-  'suckedMl',
-  'avgFlowMlMin',
-  'liquidTempC',
-  'score',
-] as const;
-export type FeedRow = Pick<Feed, (typeof FEED_FIELDS)[number]>;
+export type FeedRow = Pick<
+  Feed,
+  'startAt' | 'endAt' | 'ongoing' | 'source' | 'suckedMl' | 'avgFlowMlMin' | 'liquidTempC' | 'score'
+>;
 
 export interface FeedingTotals {
   feeds: number;

@@ -61,6 +61,18 @@ export function begunOn<Row extends Span>(days: DaySpan[], rows: Row[]): Row[][]
   });
 }
 
+/** For each day, the rows that reach into it. The rows must be in order of their start. */
+export function reachingInto<Row extends Span>(days: DaySpan[], rows: Row[]): Row[][] {
+  const found = days.map((): Row[] => []);
+  let first = 0;
+  for (const row of rows) {
+    while (first < days.length && days[first]!.endAt <= row.startAt) first += 1;
+    for (let index = first; index < days.length && days[index]!.startAt < row.endAt; index += 1)
+      found[index]!.push(row);
+  }
+  return found;
+}
+
 function periodOf(days: DaySpan[], offset: number, until: number): Period {
   const first = days[offset]!;
   const last = days[until - 1]!;

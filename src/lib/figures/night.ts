@@ -8,17 +8,7 @@ import { totalOf } from './trend';
 import type { Frame } from './types';
 
 /** What the figures need of a sleep session. */
-export const SLEEP_FIELDS = [
-  'startAt',
-  'endAt',
-  'score',
-  'stages',
-  'awakeMin',
-  'lightMin',
-  'deepMin',
-  'remMin',
-] as const;
-export type SleepRow = Pick<Sleep, (typeof SLEEP_FIELDS)[number]>;
+export type SleepRow = Span & StageMinutes & Pick<Sleep, 'score' | 'stages'>;
 
 export interface Night extends Span {
   stages: Record<Stage, number>;

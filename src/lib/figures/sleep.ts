@@ -1,8 +1,8 @@
-import type { Day, Span } from '../days';
+import type { Day } from '../days';
 import type { Stage } from '../samples';
 import type { StageSummary } from '../summaries';
 import { coverageOf, isFullDay, spansOfRuns } from './coverage';
-import { minutesOf, spanOfDays } from './frame';
+import { minutesOf, reachingInto, spanOfDays } from './frame';
 import { cutSleep, latestNight, stageTotals, type Night, type SleepRow } from './night';
 import { extremesOf, isUnfinished, ratioOf, totalOf, trendOf } from './trend';
 import type { Coverage, DaySpan, Extremes, Frame, Trend } from './types';
@@ -42,48 +42,45 @@ export interface SleepFigures extends Trend<SleepStats> {
   diary: SleepRow[];
 }
 
-const emptyDay = ({ day }: DaySpan) => ({
-  date: day,
-  partial: false,
-  minutes: 0,
-  sessions: 0,
-  awakeMin: 0,
-  lightMin: 0,
-  deepMin: 0,
-  remMin: 0,
-  longest: 0,
-  score: 0,
-  spans: [] as Span[],
-});
-
-type DaySums = ReturnType<typeof emptyDay>;
-
 /** A session's minutes are split at midnight. Its count, length and score go to the day on which it began. */
-function sumDays(days: DaySpan[], sleeps: SleepRow[]): DaySums[] {
-  const sums = days.map(emptyDay);
-  let first = 0;
+function sumDay(day: DaySpan, partial: boolean, sleeps: SleepRow[]) {
+  const sum = {
+    date: day.day,
+    partial,
+    minutes: 0,
+    awakeMin: 0,
+    lightMin: 0,
+    deepMin: 0,
+    remMin: 0,
+    sessions: 0,
+    longest: 0,
+    score: 0,
+  };
   // Where two sensors' sessions overlap, each minute still counts once.
-  let counted = -Infinity;
+  const uncounted = { startAt: day.startAt, endAt: day.endAt };
   for (const sleep of sleeps) {
-    while (first < days.length && days[first]!.endAt <= sleep.startAt) first += 1;
-    for (let index = first; index < days.length && days[index]!.startAt < sleep.endAt; index += 1) {
-      const day = days[index]!;
-      const sum = sums[index]!;
-      const part = cutSleep(sleep, { startAt: Math.max(day.startAt, counted), endAt: day.endAt });
-      sum.minutes += minutesOf(part);
-      sum.awakeMin += part.awakeMin;
-      sum.lightMin += part.lightMin;
-      sum.deepMin += part.deepMin;
-      sum.remMin += part.remMin;
-      sum.spans.push(sleep);
-      if (sleep.startAt < day.startAt) continue;
-      sum.sessions += 1;
-      sum.score += sleep.score;
-      sum.longest = Math.max(sum.longest, minutesOf(sleep));
-    }
-    counted = Math.max(counted, sleep.endAt);
+    const part = cutSleep(sleep, uncounted);
+    uncounted.startAt = part.endAt;
+    sum.minutes += minutesOf(part);
+    sum.awakeMin += part.awakeMin;
+    sum.lightMin += part.lightMin;
+    sum.deepMin += part.deepMin;
+    sum.remMin += part.remMin;
+    if (sleep.startAt < day.startAt) continue;
+    sum.sessions += 1;
+    sum.score += sleep.score;
+    sum.longest = Math.max(sum.longest, minutesOf(sleep));
   }
-  return sums;
+  return sum;
+}
+
+type DaySums = ReturnType<typeof sumDay>;
+
+/** A session was tracked even if this phone does not hold its samples. */
+function trackedOn(day: DaySpan, sleeps: SleepRow[], summary?: StageSummary | null) {
+  const staged = spansOfRuns(day, summary?.staged);
+  const allDay = staged[0]?.startAt === day.startAt && staged[0].endAt === day.endAt;
+  return allDay ? staged : staged.concat(sleeps).sort((a, b) => a.startAt - b.startAt);
 }
 
 function statsOf(all: DaySums[], averaged: DaySums[]): SleepStats {
@@ -107,18 +104,14 @@ export function sleepFigures(
   sleeps: SleepRow[],
   summaries: (StageSummary | null)[],
 ): SleepFigures {
-  const sums = sumDays(frame.days, sleeps);
-  // A session was tracked even if this phone does not hold its samples.
-  const tracked = frame.days.map((day, index) =>
-    spansOfRuns(day, summaries[index]?.staged)
-      .concat(sums[index]!.spans)
-      .sort((a, b) => a.startAt - b.startAt),
+  const slept = reachingInto(frame.days, sleeps);
+  const coverage = coverageOf(
+    frame,
+    frame.days.map((day, index) => trackedOn(day, slept[index]!, summaries[index])),
   );
-  const coverage = coverageOf(frame, tracked);
   const days = frame.days.map((day, index) => {
-    const sum = sums[index]!;
-    sum.partial = isUnfinished(frame, day) || !isFullDay(day, coverage.dayMinutes[index]!);
-    return sum.spans.length > 0 ? sum : null;
+    const partial = isUnfinished(frame, day) || !isFullDay(day, coverage.dayMinutes[index]!);
+    return slept[index]!.length > 0 ? sumDay(day, partial, slept[index]!) : null;
   });
   const diaryStart = spanOfDays(frame.diary).startAt;
   return {

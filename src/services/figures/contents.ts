@@ -1,11 +1,13 @@
-import type { Day } from '@/lib/days';
-import { vitalCoverage, type Frame } from '@/lib/figures';
+import { and, between, count, eq, max } from 'drizzle-orm';
+import type { Day, Span } from '@/lib/days';
+import { begunOn, reachingInto, vitalCoverage, type Frame } from '@/lib/figures';
+import { feeds, measurements, sleeps } from '@/lib/records';
 import { readAlerts } from '../alerts';
-import { findRecord, type Db } from '../store';
+import type { Db } from '../store';
+import { selectValues } from '../store/selectValues';
 import { vitalDays } from '../store/tables/summaries';
 import { readSummaries } from '../summaries';
-import { readGrowthFigures } from './growth';
-import { readFeedingFigures, readSleepFigures } from './sessions';
+import { feedsBegunIn, sleepsReaching } from './sessions';
 
 /** What a range holds for each section of a report, null where it holds nothing. */
 export interface RangeContents {
@@ -15,17 +17,25 @@ export interface RangeContents {
   vitals: { tracked: number; alerts: number } | null;
 }
 
+const SPAN = ['startAt', 'endAt'] as const;
+
+const asSpan = (row: readonly [number, number]): Span => ({ startAt: row[0], endAt: row[1] });
+const daysWithAny = (days: Span[][]) => days.filter((spans) => spans.length > 0).length;
+
 export async function readRangeContents(db: Db, babyId: string, frame: Frame): Promise<RangeContents> {
-  const baby = await findRecord(db, 'baby', babyId);
-  const entries = baby ? (await readGrowthFigures(db, baby, frame, false)).entries : [];
-  const { whole: fed } = await readFeedingFigures(db, babyId, frame);
-  const sleep = await readSleepFigures(db, babyId, frame);
-  const coverage = vitalCoverage(frame, await readSummaries(db, vitalDays, ['tracked'], babyId, frame.days));
-  const alerts = (await readAlerts(db, babyId, frame.whole.startAt, frame.whole.endAt)).length;
+  const { days, whole } = frame;
+  const [measured] = await db
+    .select({ entries: count(), latest: max(measurements.date) })
+    .from(measurements)
+    .where(and(eq(measurements.babyId, babyId), between(measurements.date, whole.from, whole.to)));
+  const fed = (await selectValues(db, feeds, SPAN, feedsBegunIn(babyId, whole))).map(asSpan);
+  const slept = (await selectValues(db, sleeps, SPAN, sleepsReaching(babyId, whole))).map(asSpan);
+  const coverage = vitalCoverage(frame, await readSummaries(db, vitalDays, ['tracked'], babyId, days));
+  const alerts = (await readAlerts(db, babyId, whole.startAt, whole.endAt)).length;
   return {
-    growth: entries[0] ? { entries: entries.length, latest: entries[0].date } : null,
-    feeding: fed.stats && { feeds: fed.stats.totals.feeds, days: fed.daysWithData },
-    sleep: sleep.whole.stats && { sessions: sleep.sessions, days: sleep.whole.daysWithData },
+    growth: measured?.latest ? { entries: measured.entries, latest: measured.latest } : null,
+    feeding: fed.length > 0 ? { feeds: fed.length, days: daysWithAny(begunOn(days, fed)) } : null,
+    sleep: slept.length > 0 ? { sessions: slept.length, days: daysWithAny(reachingInto(days, slept)) } : null,
     vitals: coverage.minutes > 0 || alerts > 0 ? { tracked: coverage.share, alerts } : null,
   };
 }

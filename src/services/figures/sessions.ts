@@ -1,9 +1,9 @@
 import { and, eq, gte, lt } from 'drizzle-orm';
 import type { Span } from '@/lib/days';
 import {
-  FEED_FIELDS,
   feedingFigures,
-  SLEEP_FIELDS,
+  type FeedRow,
+  type SleepRow,
   sleepFigures,
   type FeedingFigures,
   type Frame,
@@ -12,7 +12,7 @@ import {
 import { feeds, sleeps } from '@/lib/records';
 import type { Db } from '../store';
 import { reaching } from '../store/reaching';
-import { selectRows } from '../store/selectRows';
+import { selectValues } from '../store/selectValues';
 import { stageDays } from '../store/tables/summaries';
 import { readSummaries } from '../summaries';
 
@@ -21,14 +21,49 @@ export const feedsBegunIn = (babyId: string, { startAt, endAt }: Span) =>
 
 export const sleepsReaching = (babyId: string, span: Span) => reaching(sleeps, babyId, span);
 
+async function readFeedRows(db: Db, babyId: string, span: Span): Promise<FeedRow[]> {
+  const rows = await selectValues(
+    db,
+    feeds,
+    ['startAt', 'endAt', 'ongoing', 'source', 'suckedMl', 'avgFlowMlMin', 'liquidTempC', 'score'],
+    feedsBegunIn(babyId, span),
+  );
+  return rows.map((row) => ({
+    startAt: row[0],
+    endAt: row[1],
+    ongoing: row[2] === 1,
+    source: row[3],
+    suckedMl: row[4],
+    avgFlowMlMin: row[5],
+    liquidTempC: row[6],
+    score: row[7],
+  }));
+}
+
+async function readSleepRows(db: Db, babyId: string, span: Span): Promise<SleepRow[]> {
+  const rows = await selectValues(
+    db,
+    sleeps,
+    ['startAt', 'endAt', 'score', 'stages', 'awakeMin', 'lightMin', 'deepMin', 'remMin'],
+    sleepsReaching(babyId, span),
+  );
+  return rows.map((row) => ({
+    startAt: row[0],
+    endAt: row[1],
+    score: row[2],
+    stages: row[3],
+    awakeMin: row[4],
+    lightMin: row[5],
+    deepMin: row[6],
+    remMin: row[7],
+  }));
+}
+
 export async function readFeedingFigures(db: Db, babyId: string, frame: Frame): Promise<FeedingFigures> {
-  return feedingFigures(frame, await selectRows(db, feeds, FEED_FIELDS, feedsBegunIn(babyId, frame.whole)));
+  return feedingFigures(frame, await readFeedRows(db, babyId, frame.whole));
 }
 
 export async function readSleepFigures(db: Db, babyId: string, frame: Frame): Promise<SleepFigures> {
-  return sleepFigures(
-    frame,
-    await selectRows(db, sleeps, SLEEP_FIELDS, sleepsReaching(babyId, frame.whole)),
-    await readSummaries(db, stageDays, ['staged'], babyId, frame.days),
-  );
+  const summaries = await readSummaries(db, stageDays, ['staged'], babyId, frame.days);
+  return sleepFigures(frame, await readSleepRows(db, babyId, frame.whole), summaries);
 }

@@ -1,27 +1,16 @@
-import { getTableColumns } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Span } from '@/lib/days';
 import { overlaps, spanOfDays } from '@/lib/figures/frame';
 import type { DaySpan } from '@/lib/figures/types';
 import type { DaySummary } from '@/lib/summaries';
 import type { Db } from '../store';
 import { reaching } from '../store/reaching';
+import { selectValues } from '../store/selectValues';
 import { summarizeStored, type SummaryTable } from './days';
 
-type Row = [startAt: number, endAt: number, ...json: (string | null)[]];
-
-/** Rows as SQLite gives them, since without a JIT Drizzle's mapping takes longer than the query. */
-async function selectRaw(db: Db, table: SummaryTable, fields: readonly string[], babyId: string, span: Span) {
-  const columns: Record<string, SQLiteColumn> = getTableColumns(table);
-  const selection = Object.fromEntries(
-    ['startAt', 'endAt', ...fields].map((field) => [field, columns[field]!]),
-  );
-  const rows: unknown = await db
-    .select(selection)
-    .from(table)
-    .where(reaching(table, babyId, span))
-    .values();
-  return rows as Row[];
+function parseFields<Field extends keyof DaySummary>(fields: readonly Field[], json: unknown[]) {
+  const summary = {} as Pick<DaySummary, Field>;
+  fields.forEach((field, index) => (summary[field] = JSON.parse(String(json[index]))));
+  return summary;
 }
 
 /**
@@ -35,13 +24,17 @@ export async function readSummaries<
   const dayAt = new Map(days.map((day, index) => [day.startAt, index]));
   const summaries = days.map((): Pick<DaySummary, Field> | null => null);
   const cutElsewhere: Span[] = [];
-  for (const row of await selectRaw(db, table, fields, babyId, spanOfDays(days))) {
-    const index = dayAt.get(row[0]) ?? -1;
-    if (days[index]?.endAt !== row[1]) cutElsewhere.push({ startAt: row[0], endAt: row[1] });
-    else
-      summaries[index] = JSON.parse(
-        `{${fields.map((field, column) => `"${field}":${row[column + 2]}`).join()}}`,
-      );
+  const rows = await selectValues(
+    db,
+    table,
+    ['startAt', 'endAt', ...fields],
+    reaching(table, babyId, spanOfDays(days)),
+  );
+  for (const row of rows) {
+    const span = { startAt: Number(row[0]), endAt: Number(row[1]) };
+    const index = dayAt.get(span.startAt) ?? -1;
+    if (days[index]?.endAt === span.endAt) summaries[index] = parseFields(fields, row.slice(2));
+    else cutElsewhere.push(span);
   }
   if (cutElsewhere.length === 0) return summaries;
   for (const [index, day] of days.entries()) {
