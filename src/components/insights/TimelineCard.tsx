@@ -40,7 +40,7 @@ export function TimelineCard({ day, timeline }: { day: Day; timeline: ActivitySp
           {t('insights.timelineHint')}
         </Text>
       </Column>
-      <Chart height={140} summary={t('insights.timelineSummary', { parts: parts.join('. ') })}>
+      <Chart readsAbove height={140} summary={t('insights.timelineSummary', { parts: parts.join('. ') })}>
         <SpanTimeline from={startAt} to={endAt} until={timeline.at(-1)?.endAt} lanes={lanes} />
       </Chart>
     </Card>
