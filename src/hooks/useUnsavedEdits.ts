@@ -1,3 +1,4 @@
+import { t } from '@/locales';
 import { countHeld } from '@/services/sync/queue';
 import { dismissUnsaved, readUnsaved, typedInto } from '@/services/sync/unsaved';
 import { useFormat } from './useFormat';
@@ -10,7 +11,7 @@ export function useUnsavedEdits() {
   const { data = [] } = useStoreQuery(['unsavedEdits'], readUnsaved);
   const edits = data.map((edit) => {
     const lines = typedInto(edit.entry).map((typed) =>
-      typeof typed === 'string' ? typed : format.quantity(...typed),
+      typeof typed === 'string' ? typed : `${t(`growth.measure.${typed[0]}`)} ${format.quantity(...typed)}`,
     );
     return { ...edit, typed: lines.join('\n') };
   });

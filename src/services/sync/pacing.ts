@@ -5,8 +5,8 @@ import type { Version } from './adopt';
 
 /** A block goes out each minute. Progress that has waited longer has no body sensor to ride with. */
 const WAIT_FOR_A_RIDE = 65 * SECOND;
-/** Progress that has had its ride and then stays as it is goes into its own document at last. */
-const SETTLE_AFTER = HOUR;
+/** However well its progress rides, a record's own document falls no further behind than this. */
+const MOST_BEHIND = HOUR;
 
 /** What other phones must hear of at once about a record that keeps changing. Null if that is all of it. */
 function milestoneOf(entry: Entry): unknown {
@@ -20,8 +20,10 @@ function milestoneOf(entry: Entry): unknown {
 interface Pace {
   /** As the record's own document has it. */
   milestone: unknown;
+  behindSince?: number;
   waitingSince?: number;
-  ride?: { at: number; updatedAt: number };
+  /** The `updatedAt` of the version that last had a ride. */
+  ridden?: number;
 }
 
 const keyOf = ({ kind, entry }: Version) => `${kind}/${entry.id}`;
@@ -37,19 +39,18 @@ export class Pacer {
   delay(queued: Version, now: number): number {
     const pace = this.paces.get(keyOf(queued));
     if (!pace || !isEqual(pace.milestone, milestoneOf(queued.entry))) return 0;
-    const [since, wait] =
-      pace.ride?.updatedAt === queued.entry.updatedAt
-        ? [pace.ride.at, SETTLE_AFTER]
-        : [(pace.waitingSince ??= now), WAIT_FOR_A_RIDE];
-    // A clock that is set back must not prolong the wait.
-    return wait - Math.abs(now - since);
+    // A clock that is set back must not prolong a wait.
+    const left = (wait: number, since: number) => wait - Math.abs(now - since);
+    const awaitsRide = pace.ridden !== queued.entry.updatedAt;
+    return Math.min(
+      left(MOST_BEHIND, (pace.behindSince ??= now)),
+      awaitsRide ? left(WAIT_FOR_A_RIDE, (pace.waitingSince ??= now)) : Infinity,
+    );
   }
 
-  rode(queued: Version, now: number): void {
+  rode(queued: Version): void {
     const pace = this.paces.get(keyOf(queued));
-    const { updatedAt } = queued.entry;
-    if (!pace || pace.ride?.updatedAt === updatedAt) return;
-    this.paces.set(keyOf(queued), { milestone: pace.milestone, ride: { at: now, updatedAt } });
+    if (pace) Object.assign(pace, { ridden: queued.entry.updatedAt, waitingSince: undefined });
   }
 
   written(queued: Version): void {

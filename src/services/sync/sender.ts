@@ -13,7 +13,7 @@ const QUEUE_TABLES = [getTableName(outbox), getTableName(memberships)];
 
 /** Sends the queue, a batch at a time, for as long as the scope lasts. A row leaves it when the server confirms. */
 export async function keepSending(context: SyncContext): Promise<never> {
-  const { store, server, clock, scope } = context;
+  const { store, server, scope } = context;
   const pacer = new Pacer();
   let size = FULL_BATCH;
 
@@ -34,7 +34,7 @@ export async function keepSending(context: SyncContext): Promise<never> {
     }
     size = Math.min(2 * size, FULL_BATCH);
     written.forEach((record) => pacer.written(record));
-    riders.forEach((rider) => pacer.rode(rider, clock.now()));
+    riders.forEach((rider) => pacer.rode(rider));
     await store.write((tx) => unqueue(tx, rows));
     return 0;
   }
