@@ -21,7 +21,6 @@ export interface Episode extends EventFacts {
   number: number;
   /** From opening until it ended. One that is still open is counted to the range's end, or to now. */
   minutes: number;
-  acknowledged: { at: number } | null;
 }
 
 type VitalEpisode = Episode & { metric: Vital; limit: number };
@@ -45,7 +44,6 @@ export const episodesOf = (frame: Frame, events: EventFacts[]): Episode[] =>
     missed,
     acknowledgedAt,
     minutes: Math.max(0, minutesOf({ startAt, endAt: endedAt ?? frame.lived.endAt })),
-    acknowledged: acknowledgedAt === null ? null : { at: acknowledgedAt },
   }));
 
 const hasReadings = (episode: Episode): episode is VitalEpisode => episode.metric !== 'position';

@@ -2,26 +2,17 @@ import { and, between, desc, eq, gte, inArray, lt, sql, type SQL } from 'drizzle
 import { SECOND } from '@/lib/days';
 import type { Sample } from '@/lib/samples';
 import type { Db, Tx } from '../store';
+import { selectValues } from '../store/selectValues';
 import { samples, streams } from '../store/tables/samples';
 import { findStream, type Stream } from './streams';
 
 const BLOCK_SIZE = 60;
 
-type Reading = number | null;
-type SampleRow = [seq: number, ts: number, Reading, Reading, Reading, Reading, Reading];
-
 const FIELDS = ['seq', 'ts', 'heartRate', 'skinTemp', 'spo2', 'position', 'stage'] as const;
-const COLUMNS = Object.fromEntries(FIELDS.map((field) => [field, samples[field]]));
 
-// Samples come by the thousand, so rows cross to and from SQLite without Drizzle's work for each value.
 async function selectSamples(db: Db, condition: SQL | undefined): Promise<Sample[]> {
-  const rows: unknown = await db
-    .select(COLUMNS)
-    .from(samples)
-    .where(condition)
-    .orderBy(samples.ts, samples.seq)
-    .values();
-  return (rows as SampleRow[]).map((row) => ({
+  const rows = await selectValues(db, samples, FIELDS, condition, ['ts', 'seq']);
+  return rows.map((row) => ({
     seq: row[0],
     ts: row[1],
     heartRate: row[2],
@@ -32,6 +23,7 @@ async function selectSamples(db: Db, condition: SQL | undefined): Promise<Sample
   }));
 }
 
+// Samples come by the thousand, so they go to SQLite without Drizzle's work for each value.
 export async function insertSamples({ db }: Tx, { sensorKey }: Stream, fresh: Sample[]): Promise<void> {
   const values = sql.raw(FIELDS.map((field) => `value ->> '${field}'`).join());
   await db.run(
