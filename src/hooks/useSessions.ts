@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useBaby } from '@/context/baby';
 import type { Day, DayRange } from '@/lib/days';
 import { frameOf, type Frame } from '@/lib/figures';
@@ -18,7 +19,8 @@ function useFigures<Figures extends object>(
   return useStoreQuery(
     [name, baby.id, baby.birthDate, range, useToday()],
     (db) => read(db, baby.id, frameOf(baby, range, Date.now())),
-    { keepPrevious: true },
+    // A bottle feed writes each second, and a tab that is out of sight need not follow it.
+    { keepPrevious: true, enabled: useIsFocused() },
   );
 }
 
@@ -35,6 +37,7 @@ function useDays<Page extends { next: Day | null }>(
     [name, baby.id, until],
     (db, cursor: Day | null) => read(db, { baby, until: cursor ?? until, now: Date.now() }),
     (page) => page.next,
+    { enabled: useIsFocused() },
   );
 }
 

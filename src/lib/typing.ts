@@ -1,7 +1,3 @@
-import { t } from '@/locales';
-import type { Day } from './days';
-import { dayShape } from './records';
-
 const DECIMAL_MARKS = /[,٫]/g;
 // Arabic and Persian keypads have their own digits. In both blocks a digit's value is its last four bits.
 const EASTERN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
@@ -16,9 +12,3 @@ export function parseTyped(text: string): number | null {
   if (plain === '') return null;
   return PLAIN_NUMBER.test(plain) ? Number(plain) : NaN;
 }
-
-/** The date of an entry. Nothing is entered for before birth or for the future. */
-export const livedDayShape = (birthDate: Day, today: Day) =>
-  dayShape
-    .refine((day) => day >= birthDate, t('format.beforeBirth'))
-    .refine((day) => day <= today, t('format.inFuture'));

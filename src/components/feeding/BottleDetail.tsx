@@ -32,7 +32,7 @@ function FlowCard({ feed, flow }: { feed: Feed; flow: FlowPoint[] }) {
         )}
       </Column>
       {flow.length > 0 ? (
-        <Chart height={170} summary={summary}>
+        <Chart readsAbove height={170} summary={summary}>
           <FlowChart
             points={flow.flatMap(({ ts, flowMlMin: value }) =>
               value === null ? [] : { at: ts * SECOND, value },

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
 import { DayListScreen } from '@/components/sessions/DayListScreen';
-import { NothingEarlier } from '@/components/sessions/NothingEarlier';
+import { NoneYet, NothingEarlier } from '@/components/sessions/emptyLists';
 import { ScoreTrend, TREND_HEIGHT, TREND_VIEWS } from '@/components/sessions/ScoreTrend';
-import { EmptyState, QueryView } from '@/components/shared';
+import { QueryView } from '@/components/shared';
 import { useBaby } from '@/context/baby';
 import { useFormat } from '@/hooks/useFormat';
 import { useLatestSessions } from '@/hooks/useLatest';
@@ -71,19 +71,7 @@ function Feeds() {
             <BreastRow feed={feed} onEdit={() => setSheet({ stored: feed })} />
           )
         }
-        empty={
-          noneYet ? (
-            <EmptyState
-              icon="baby-bottle-outline"
-              tone="feeding"
-              title={t('feeding.emptyTitle')}
-              message={t('feeding.emptyMessage')}
-              action={{ label: t('feeding.addFirst'), icon: 'plus', onPress: add }}
-            />
-          ) : (
-            <NothingEarlier period={period} />
-          )
-        }
+        empty={noneYet ? <NoneYet subject="feeding" /> : <NothingEarlier period={period} />}
       />
       {sheet && <BreastfeedSheet stored={sheet.stored} onClose={() => setSheet(null)} />}
     </>

@@ -2,8 +2,7 @@ import { ScoreCard } from '@/components/sessions/ScoreCard';
 import { Column, Hint, ProgressBar, Row, Text } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
 import { useInProgress } from '@/hooks/useInProgress';
-import { dayOf, daysBetween } from '@/lib/days';
-import { FLOW_POINTS, FULL_FLOW_ML_MIN, MIN_SCORED_ML, scoreFeed, VOLUME_POINTS } from '@/lib/feeding';
+import { FLOW_POINTS, FULL_FLOW_ML_MIN, MIN_SCORED_ML, scoreOf, VOLUME_POINTS } from '@/lib/feeding';
 import type { Baby, Feed } from '@/lib/records';
 import { roundTo } from '@/lib/units';
 import { t } from '@/locales';
@@ -35,10 +34,9 @@ function Part({
 
 /** How a bottle feed's score came about, or why it has none. */
 export function ScoreParts({ feed, baby }: { feed: Feed; baby: Baby }) {
-  const { suckedMl, avgFlowMlMin, startAt, endAt, score } = feed;
+  const { suckedMl, avgFlowMlMin, score } = feed;
   const format = useFormat();
-  const ageDays = daysBetween(baby.birthDate, dayOf(startAt));
-  const parts = scoreFeed({ suckedMl, avgFlowMlMin, durationMs: endAt - startAt, ageDays });
+  const parts = scoreOf(feed, baby.birthDate);
 
   if (useInProgress(feed)) return <Hint>{t('sessions.scoredAtEnd')}</Hint>;
   if (suckedMl === null || avgFlowMlMin === null) return <Hint>{t('feeding.noFlowScore')}</Hint>;

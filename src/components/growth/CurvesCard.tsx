@@ -25,10 +25,7 @@ function GainFigure({ measure, gain }: { measure: Measure; gain: Gain }) {
       <Text variant="caption" color="muted">
         {gain.since === birthDate ? t('growth.sinceBirth') : t('growth.since', { date: since })}
       </Text>
-      {/* From a kilogram up, grams or ounces are too many to read. */}
-      <Text variant="figure">
-        {gain.change >= 1 ? `+${format.quantity(measure, gain.change)}` : format.change(kind, gain.change)}
-      </Text>
+      <Text variant="figure">{format.change(kind, gain.change)}</Text>
       <Text variant="caption" color="muted">
         {t('growth.changeOver', { count: gain.days })}
       </Text>

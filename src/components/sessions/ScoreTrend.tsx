@@ -42,6 +42,7 @@ export function ScoreTrend<Stats>({ subject, trend, scoreOf, days }: Props<Stats
       </Row>
       {average !== null && (
         <Chart
+          readsAbove
           height={124}
           summary={t('sessions.trendSummary', {
             title,

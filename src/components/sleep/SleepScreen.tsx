@@ -1,16 +1,14 @@
-import { router } from 'expo-router';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
 import { BabyHeader, HeaderFigure } from '@/components/sessions/BabyHeader';
 import { DayListScreen } from '@/components/sessions/DayListScreen';
-import { NothingEarlier } from '@/components/sessions/NothingEarlier';
+import { NoneYet, NothingEarlier } from '@/components/sessions/emptyLists';
 import { ScoreTrend, TREND_HEIGHT, TREND_VIEWS } from '@/components/sessions/ScoreTrend';
-import { EmptyState, QueryView } from '@/components/shared';
+import { QueryView } from '@/components/shared';
 import { useBaby } from '@/context/baby';
 import { useFormat } from '@/hooks/useFormat';
 import { useLatestSessions } from '@/hooks/useLatest';
 import { useToday } from '@/hooks/useNow';
 import { usePeriod } from '@/hooks/usePeriod';
-import { useSensorStatus } from '@/hooks/useSensorStatus';
 import { useSleepDays, useSleepFigures } from '@/hooks/useSessions';
 import { t } from '@/locales';
 import { SleepRow } from './SleepRow';
@@ -29,24 +27,6 @@ function SleepHeader() {
           <HeaderFigure parts={format.parts('duration', totals.minutes)} caption={t('sleep.soFarToday')} />
         )
       }
-    />
-  );
-}
-
-function NoSleeps() {
-  const { body, isPending } = useSensorStatus(useBaby().id);
-  const pair = {
-    label: t('sleep.pair'),
-    icon: 'bluetooth',
-    onPress: () => router.navigate('/pairing'),
-  } as const;
-  return (
-    <EmptyState
-      icon="weather-night"
-      tone="sleep"
-      title={t('sleep.emptyTitle')}
-      message={t('sleep.emptyMessage')}
-      action={body || isPending ? undefined : pair}
     />
   );
 }
@@ -84,7 +64,7 @@ function Sleeps() {
       summaryOf={({ minutes }) => t('sleep.dayTotal', { duration: format.duration(minutes) })}
       renderSession={(sleep, day) => <SleepRow sleep={sleep} day={day} />}
       legend={<StageLegend />}
-      empty={noneYet ? <NoSleeps /> : <NothingEarlier period={period} />}
+      empty={noneYet ? <NoneYet subject="sleep" /> : <NothingEarlier period={period} />}
     />
   );
 }

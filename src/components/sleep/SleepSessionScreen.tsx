@@ -37,6 +37,7 @@ function HypnogramCard({ sleep }: { sleep: Sleep }) {
         </Text>
       </Column>
       <Chart
+        readsAbove
         height={170}
         summary={t('sleep.hypnogramSummary', { times, stages: stagesInWords(sleep, format) })}
       >

@@ -1,7 +1,7 @@
 import { t } from '@/locales';
 import { roundTo } from '../units';
 
-const MINUS = '−';
+export const MINUS = '−';
 const ORDINAL_FORMS = ['later', 'first', 'second', 'third'] as const;
 
 export function numberFormats(locale: string) {

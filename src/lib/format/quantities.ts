@@ -9,7 +9,7 @@ import {
   type Quantity,
   type Units,
 } from '../units';
-import type { NumberFormats } from './numbers';
+import { MINUS, type NumberFormats } from './numbers';
 
 /** A number and its unit, apart. "13 h 34 min" and "7 lb 11.5 oz" have two. */
 export interface Part {
@@ -53,6 +53,10 @@ export function quantityFormats(units: Units, { number, ungrouped }: NumberForma
   const changeKind = (kind: Quantity) =>
     kind === 'duration' ? 'minutes' : inPounds(kind) ? 'weightGain' : kind;
 
+  /** Too many minutes, ounces or grams to take in at a glance. */
+  const isLarge = (kind: Quantity, size: number) =>
+    (kind === 'duration' && size >= 120) || (kind === 'weightKg' && size >= 1);
+
   function shownChange(kind: Quantity, difference: number) {
     const { factor, digits } = unitOf(changeKind(kind), units);
     const amount = roundTo(difference * factor, digits);
@@ -62,6 +66,9 @@ export function quantityFormats(units: Units, { number, ungrouped }: NumberForma
   function change(kind: Quantity, difference: number): string {
     const { amount, value } = shownChange(kind, difference);
     if (amount === 0) return t('format.noChange');
+    const larger = kind === 'weightGain' ? 'weightKg' : kind;
+    if (isLarge(larger, Math.abs(difference)))
+      return (amount > 0 ? '+' : MINUS) + quantity(larger, Math.abs(difference));
     const name = kind === 'score' ? t('format.points', { count: Math.abs(amount) }) : unit(changeKind(kind));
     return joined({ value, unit: name });
   }

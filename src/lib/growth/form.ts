@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { t } from '@/locales';
 import type { Day } from '../days';
 import type { Format } from '../format';
-import { livedDayShape, parseTyped } from '../typing';
+import { dayShape } from '../records';
+import { parseTyped } from '../typing';
 import { fromPoundsAndOunces, OUNCES_PER_POUND, toPoundsAndOunces } from '../units';
 import type { GrowingBaby } from './percentiles';
 import { implausibility } from './plausible';
@@ -102,7 +103,12 @@ export function checkMeasures(
 
 export const measurementSchema = (context: Omit<MeasureContext, 'date'>, today: Day) =>
   z
-    .object({ date: livedDayShape(context.baby.birthDate, today), measures: typedMeasuresShape })
+    .object({
+      date: dayShape
+        .refine((day) => day >= context.baby.birthDate, t('format.beforeBirth'))
+        .refine((day) => day <= today, t('format.inFuture')),
+      measures: typedMeasuresShape,
+    })
     .refine(({ measures }) => Object.values(measures).some((text) => text.trim()), {
       path: ['measures', 'weightKg'],
       message: t('growth.form.needsOne'),

@@ -14,11 +14,11 @@ export const feeding = {
 
   score: 'Bottle feed score',
   noScores: 'No scored bottle feeds in this period',
+  pair: 'Pair the bottle',
   emptyTitle: 'No feeds yet',
   emptyMessage: 'Feeds from the smart bottle appear here by themselves. Add a breastfeed when it ends.',
 
   addBreastfeed: 'Add breastfeed',
-  addFirst: 'Add the first one',
   editBreastfeed: 'Edit breastfeed',
   saveBreastfeed: 'Save breastfeed',
   saved: 'Breastfeed saved',

@@ -43,6 +43,12 @@ describe('quantities', () => {
     expect(american.change('weightKg', 0.28)).toBe('+9.9 oz');
   });
 
+  test('a large change moves up a unit', () => {
+    expect(british.change('duration', -235)).toBe('−3 h 55 min');
+    expect(british.change('weightGain', 2.99)).toBe('+2.99 kg');
+    expect(american.change('weightKg', 5.194)).toBe('+11 lb 7.2 oz');
+  });
+
   test('a change agrees with the two values shown beside it', () => {
     expect(british.changeBetween('score', 76.4, 76.6)).toBe('+1 point');
     expect(british.changeBetween('heartRate', 130.6, 131.4)).toBe('No change');
