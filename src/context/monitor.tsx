@@ -71,6 +71,13 @@ export function MonitorProvider({ children }: PropsWithChildren) {
     return () => stops.forEach((stop) => stop());
   }, [store, auth, recheckPermission]);
 
+  // Alerts begin with a body sensor, whoever paired it, so that is when the question makes sense.
+  const shouldAsk =
+    permission === 'undetermined' && overview?.sensors.some(({ sensor }) => sensor.kind === 'body');
+  useEffect(() => {
+    if (shouldAsk) void notifications.ask().then(() => recheckPermission());
+  }, [shouldAsk, recheckPermission]);
+
   useEffect(() => {
     if (permission) savePushToken(store).catch((error) => console.warn('No push token was saved', error));
   }, [store, permission]);

@@ -74,7 +74,7 @@ describe('the Bluetooth link', () => {
     await pass();
     // Without its second frame this would still parse, as a heart rate of 18.
     stack.losesFrame = (frame) => frame === 1;
-    body.transmit('{"seq":12345,"hr":128,"a":1234,"spo2":8}');
+    body.transmit('{"seq":12345,"hr":128,"bat":7,"spo2":98}');
     const whole = Array.from({ length: 30 }, () => body.measure({ hr: 128, pos: 'back', stage: 'light' }));
     await pass();
     expect(heard.packets).toEqual(whole);

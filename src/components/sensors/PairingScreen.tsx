@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 import { SetupSteps } from '@/components/onboarding/SetupSteps';
 import {
   BackHeader,
@@ -14,7 +15,6 @@ import {
 } from '@/components/shared';
 import { useUser } from '@/context/account';
 import { useBaby } from '@/context/baby';
-import { useNotifications } from '@/hooks/useNotifications';
 import { usePairing, type NearbySensor } from '@/hooks/usePairing';
 import { useStoreAction } from '@/hooks/useStoreAction';
 import { failureMessage } from '@/lib/failure';
@@ -24,6 +24,10 @@ import { NearbyRow } from './NearbyRow';
 import { Radar } from './Radar';
 import { RadioHelp } from './RadioHelp';
 
+/** On a shorter screen, or with a longer name, the list of sensors would start out of sight. */
+const HEIGHT_FOR_RADAR = 720;
+const LONGEST_NAME_IN_TITLE = 20;
+
 const goToToday = () => router.dismissTo('/');
 
 export function PairingScreen() {
@@ -31,9 +35,10 @@ export function PairingScreen() {
   const user = useUser();
   const baby = useBaby();
   const confirm = useConfirm();
-  const notifications = useNotifications();
   const { radio, sensors, paired, babyNames } = usePairing(baby.id);
   const pairing = useStoreAction((tx, nearby: NearbySensor) => pairSensor(tx, baby.id, nearby));
+  const hasRoom = useWindowDimensions().height >= HEIGHT_FOR_RADAR;
+  const nameFits = baby.name.length <= LONGEST_NAME_IN_TITLE;
   const hasSensor = paired.some((sensor) => sensor.babyId === baby.id);
 
   async function pair(nearby: NearbySensor) {
@@ -49,8 +54,7 @@ export function PairingScreen() {
       });
       if (!agreed) return;
     }
-    // Alerts begin with the body sensor, so this is when a request for notifications makes sense.
-    pairing.mutate(nearby, { onSuccess: () => nearby.kind === 'body' && void notifications.ask() });
+    pairing.mutate(nearby);
   }
 
   const footer = firstRun ? (
@@ -68,15 +72,15 @@ export function PairingScreen() {
       footer={footer}
     >
       <HeaderCard
-        eyebrow={t('sensors.title')}
-        title={t('sensors.pairing.title', { name: baby.name })}
+        eyebrow={nameFits ? t('sensors.title') : baby.name}
+        title={nameFits ? t('sensors.pairing.title', { name: baby.name }) : t('sensors.pairing.plainTitle')}
         subtitle={t('sensors.pairing.lead')}
       />
       {radio && radio !== 'ready' ? (
         <RadioHelp state={radio} />
       ) : (
         <>
-          <Radar found={sensors.map(({ nearby }) => nearby.kind)} />
+          {hasRoom && <Radar found={sensors.map(({ nearby }) => nearby.kind)} />}
           <SectionTitle title={t('sensors.pairing.found')} right={t('sensors.pairing.looking')} />
           <FormError message={pairing.error && failureMessage(pairing.error)} />
           <RowGroup>

@@ -52,10 +52,11 @@ const useStyles = makeStyles((colors) => ({
   phone: { ...circle, ...centred, width: 52, height: 52, backgroundColor: colors.accent },
   sensor: {
     position: 'absolute',
-    padding: 3,
+    padding: 2,
     borderRadius: 15,
     backgroundColor: colors.card,
-    boxShadow: `0 4px 12px ${colors.shadow}`,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
   body: { left: -8, top: 26 },
   bottle: { right: -8, bottom: 26 },

@@ -14,6 +14,7 @@ export const sensors = {
   pairing: {
     header: 'Pair a sensor',
     title: 'Pair {{name}}’s sensors',
+    plainTitle: 'Pair the sensors',
     lead: 'Switch each sensor on and hold it close to this phone.',
     found: 'Found nearby',
     looking: 'Still looking…',

@@ -5,7 +5,7 @@ import { batteryStep } from '@/lib/sensors';
 import { backfillFrom, ingestPackets, settle } from '../ingest';
 import type { SensorGreeting, SensorLink } from '../sensorLink';
 import { findRecord, type Store, type Tx } from '../store';
-import { backfillInChunks } from './backfill';
+import { backfillInChunks, type SlowLane } from './backfill';
 import { oneAtATime } from './oneAtATime';
 import { addressOf, handoverOf, updateSensor } from './pairing';
 
@@ -28,6 +28,7 @@ interface ChannelOptions {
   store: Store;
   link: SensorLink;
   clock: () => number;
+  slowLane: SlowLane;
   onChange(): void;
 }
 
@@ -35,7 +36,7 @@ export type Channel = ReturnType<typeof openChannel>;
 
 /** Carries one sensor's packets from the link into the store. */
 export function openChannel(sensor: Sensor, address: string | null, options: ChannelOptions) {
-  const { store, link, clock } = options;
+  const { store, link, clock, slowLane } = options;
   const { id, kind, hardwareId } = sensor;
   const openedAt = clock();
   const state: ChannelState = {
@@ -80,10 +81,10 @@ export function openChannel(sensor: Sensor, address: string | null, options: Cha
     return packet ? [packet] : [];
   }
 
-  async function saveHistory(tx: Tx, packets: Packet[]) {
-    const handover = await handoverOf(sensor).read(tx.db);
-    const own = handover ? packets.filter(({ ts }) => (ts - clockAhead) * SECOND > handover) : packets;
-    await ingestPackets(tx, id, own, clockAhead);
+  async function ingestHistory(tx: Tx, texts: string[], ahead: number) {
+    const handover = (await handoverOf(sensor).read(tx.db)) ?? -Infinity;
+    const packets = texts.flatMap(decode).filter(({ ts }) => (ts - ahead) * SECOND > handover);
+    await ingestPackets(tx, id, packets, ahead);
   }
 
   const catchUp = oneAtATime(async () => {
@@ -91,9 +92,10 @@ export function openChannel(sensor: Sensor, address: string | null, options: Cha
     const failuresBefore = failures;
     update({ catchingUp: true });
     const after = await save((tx) => backfillFrom(tx.db, id, tx.now));
-    if (after !== undefined) {
-      await backfillInChunks(session, after, (texts) => save((tx) => saveHistory(tx, texts.flatMap(decode))));
-    }
+    // Chunks can still be waiting when the next connection finds the clock right.
+    const ahead = clockAhead;
+    const saveChunk = (texts: string[]) => slowLane(() => save((tx) => ingestHistory(tx, texts, ahead)));
+    if (after !== undefined) await backfillInChunks(session, after, saveChunk);
     caughtUpAt = clock();
     update({ catchingUp: false, cannotSave: failures > failuresBefore });
   });

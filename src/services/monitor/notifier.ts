@@ -6,7 +6,7 @@ import type { AlertEvent, Units } from '@/lib/records';
 import { SILENCE_LIMIT } from '@/lib/sensors';
 import { t } from '@/locales';
 import type { Notifications } from '../notify/types';
-import { preference, type Store } from '../store';
+import { findRecord, preference, type Store } from '../store';
 import type { Overview } from './overview';
 
 /** The latest firing that this phone has announced, for each of a baby's recent events. */
@@ -79,7 +79,9 @@ export function createNotifier({ store, notifications, formatFor, clock }: Notif
       .filter((id) => !current.has(id))
       .map(async (id) => {
         shown.delete(id);
-        await notifications.withdraw(id);
+        // An alert that passed unacknowledged stays in the tray, for a parent who slept through it.
+        const event = await store.read((db) => findRecord(db, 'alertEvent', id));
+        if (!event?.endedAt) await notifications.withdraw(id);
       });
   }
 

@@ -1,19 +1,17 @@
 import type { Notice } from '@/lib/concerns';
-import { HOUR, MINUTE, SECOND } from '@/lib/days';
+import { HOUR, SECOND } from '@/lib/days';
 import { babies, users, type Sensor, type Units } from '@/lib/records';
 import { readingOf, type Metric, type Sample } from '@/lib/samples';
 import { hasSlipped, SILENCE_LIMIT, statusOf, type SensorStatus } from '@/lib/sensors';
 import { isLive } from '@/lib/tiles';
 import { openAlerts, readAlerts, type Alert } from '../alerts';
-import { newestSampleTs, readSamples } from '../ingest/samples';
+import { readLatestSamples } from '../latest';
 import type { RadioState } from '../sensorLink';
 import type { Db } from '../store';
 import type { ChannelState } from './channel';
 
-/** For so long after it ended, an episode that no phone heard live is pointed out. */
-const MISSED_FOR = 12 * HOUR;
-const RECENT = 2 * SILENCE_LIMIT + MINUTE;
-const CLOCK_SLACK = 2 * MINUTE;
+/** An episode that no phone heard live is pointed out for as long as a backfill can reach. */
+const MISSED_FOR = 24 * HOUR;
 const MOST_URGENT_FIRST: Metric[] = ['spo2', 'heartRate', 'position', 'skinTemp'];
 
 /** The state of monitoring for all of the account's babies. */
@@ -76,15 +74,14 @@ async function readSensor(db: Db, sensor: Sensor, links: Links, now: number) {
   const { babyId } = sensor;
   const link = links.stateOf(sensor);
   const isBody = sensor.kind === 'body';
-  const samples = isBody ? await readSamples(db, babyId, now - RECENT, now + CLOCK_SLACK) : [];
-  const lastTs = isBody ? (samples.at(-1)?.ts ?? (await newestSampleTs(db, babyId))) : undefined;
-  const heardAt = Math.max((lastTs ?? 0) * SECOND, sensor.lastSeenAt ?? 0) || sensor.updatedAt;
+  const samples = isBody ? await readLatestSamples(db, babyId, now) : [];
+  const sampledAt = (samples.at(-1)?.ts ?? 0) * SECOND;
+  const heardAt = Math.max(sampledAt, sensor.lastSeenAt ?? 0) || sensor.updatedAt;
 
   const notices: Notice[] = [];
   const silentAt = isBody ? Math.max(heardAt + SILENCE_LIMIT, links.quietUntil) : Infinity;
-  if (now >= silentAt) {
-    if (!link?.catchingUp) notices.push({ kind: 'disconnected', babyId, since: heardAt });
-  } else if (hasSlipped(samples)) notices.push({ kind: 'slipped', babyId });
+  if (now >= silentAt && !link?.catchingUp) notices.push({ kind: 'disconnected', babyId, since: heardAt });
+  if (now - sampledAt < SILENCE_LIMIT && hasSlipped(samples)) notices.push({ kind: 'slipped', babyId });
   if (link?.clockWrong) notices.push({ kind: 'wrongClock', babyId });
 
   const status = statusOf(sensor, link, heardAt, now);

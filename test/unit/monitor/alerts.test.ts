@@ -26,13 +26,14 @@ test('an untouched alert rings when it opens and again after 10 minutes', async 
   await phone.wear(times(13, 170), times(3, 130));
   expect(phone.tray.rung).toEqual([`03:01 ${HIGH}`, `03:11 ${HIGH}`]);
   expect(await phone.alerts()).toMatchObject([{ endedAt: at('03:17') }]);
-  expect(phone.overview.alerts).toEqual([]);
+  expect([phone.overview.alerts, phone.tray.showing.size]).toEqual([[], 1]);
 });
 
 test('an acknowledged alert does not ring again', async () => {
   const phone = await startPhone('03:00', heartLimits(100, 160));
   await phone.wear(times(3, 170));
   await acknowledgeFirst(phone);
+  expect(phone.tray.showing.size).toBe(0);
   await phone.wear(times(12, 170), times(3, 130));
   expect(phone.tray.rung).toEqual([`03:01 ${HIGH}`]);
   expect(await phone.alerts()).toMatchObject([{ endedAt: at('03:17') }]);
@@ -162,10 +163,10 @@ describeWithSharedData('the real night through the link', () => {
     const start = packets[0].ts * SECOND;
     const phone = await startPhone(start, heartLimits(100, 150));
     for (const { type: _, ...packet } of packets) {
-      await pass(packet.ts * SECOND - Date.now());
+      jest.setSystemTime(packet.ts * SECOND);
       phone.body.measure(packet);
+      await pass();
     }
-    await pass();
 
     const spans = (await phone.alerts()).map((alert) =>
       [alert.startAt, alert.endedAt].map((ms) => (ms - start) / MINUTE).join('-'),
