@@ -1,7 +1,8 @@
 // npm run demo [-- FILE.jsonl]: the app in a browser, on local emulators. `npm run dev` adds --watch.
-import { readFileSync, rmSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { demoBaby } from './demoBaby';
+import { simulateBaby } from '../test/sim/baby';
+import { demoSimulation } from './demoBaby';
 import { emulatorUrl } from './emulatorSettings';
 import { hasJava, startEmulators } from './emulators';
 import { DEMO_CAREGIVER, DEMO_PARENT, DEMO_PASSWORD } from './logins';
@@ -28,13 +29,16 @@ async function main(): Promise<void> {
   async function seed() {
     await startEmulators({ authOnly });
     rmSync(SEED_FOLDER, { recursive: true, force: true });
-    const lines = recording?.lines ?? demoBaby(Date.now());
+    const simulation = demoSimulation(Date.now());
+    const lines = recording?.lines ?? simulateBaby(simulation);
     const { inviteCode } = await seedParent(DEMO_PARENT, {
       lines,
       paired: !recording,
       upload: authOnly ? 'nothing' : 'all',
     });
     if (inviteCode) await seedCaregiver(DEMO_CAREGIVER, inviteCode);
+    // The browser's simulated sensors go on with the same baby from where its history ends.
+    if (!recording) writeFileSync(`${SEED_FOLDER}/simulation.json`, JSON.stringify(simulation));
   }
 
   console.log('Building the app and starting the emulators. The first time takes a few minutes.');

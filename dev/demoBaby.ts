@@ -1,21 +1,26 @@
 import { dayOf, dayStart, shiftDay } from '@/lib/days';
 import { simulateBaby, type Simulation } from '../test/sim/baby';
 
-export interface DemoBaby extends Partial<Simulation> {
+interface DemoBaby extends Partial<Simulation> {
   ageDays?: number;
   /** How many days before today the recording starts. All of them if left out. */
   days?: number;
 }
 
 /** A simulated baby of about four months, up to `now`. */
-export function demoBaby(now: number, { ageDays = 115, days = ageDays, ...rest }: DemoBaby = {}) {
+export function demoSimulation(
+  now: number,
+  { ageDays = 115, days = ageDays, ...rest }: DemoBaby = {},
+): Simulation {
   const daysAgo = (count: number) => shiftDay(dayOf(now), -count);
-  return simulateBaby({
+  return {
     seed: 1,
     sex: 'female',
     birthDate: daysAgo(ageDays),
     from: dayStart(daysAgo(days)),
     to: now,
     ...rest,
-  });
+  };
 }
+
+export const demoBaby = (now: number, options?: DemoBaby) => simulateBaby(demoSimulation(now, options));

@@ -11,6 +11,7 @@ import { answers, NOTHING_TO_STOP, type Running } from './running';
 
 const LOG_FOLDER = '.cache/emulators';
 const LOG = `${LOG_FOLDER}/output.log`;
+const LOCAL_PUSH = '--alias:@adapters/pushGateway=../dev/adapters/serverPushGateway';
 
 /** The Firestore emulator is a Java program. */
 export const hasJava = () => spawnSync('java', ['-version']).status === 0;
@@ -29,7 +30,7 @@ export async function loadRules(projectId = PROJECT_ID): Promise<void> {
 
 async function launch(authOnly: boolean): Promise<Running> {
   mkdirSync(LOG_FOLDER, { recursive: true });
-  if (!authOnly) execFileSync('npm', ['run', '-s', 'build', '--prefix', 'functions']);
+  if (!authOnly) execFileSync('npm', ['run', '-s', 'build', '--prefix', 'functions', '--', LOCAL_PUSH]);
   const [command, ...before] = which.sync('firebase', { nothrow: true })
     ? (['firebase'] as const)
     : (['npx', '--yes', 'firebase-tools@14'] as const);

@@ -66,6 +66,7 @@ export function useStorePages<Page, Cursor>(
   queryKey: readonly unknown[],
   read: (db: Db, cursor: Cursor | null) => PromiseLike<Page>,
   after: (page: Page) => Cursor | null,
+  { enabled }: Pick<StoreQueryOptions, 'enabled'> = {},
 ) {
   const notedRead = useNotedRead(queryKey);
   return useInfiniteQuery({
@@ -73,5 +74,6 @@ export function useStorePages<Page, Cursor>(
     queryFn: ({ pageParam }) => notedRead((db) => read(db, pageParam as Cursor | null)),
     initialPageParam: null as Cursor | null,
     getNextPageParam: after,
+    enabled,
   });
 }

@@ -12,7 +12,7 @@ export function useNotes() {
   return useStorePages(
     ['notes', baby.id],
     (db, after: Note | null) => readNotes(db, baby.id, after),
-    (page) => page[NOTES_PAGE - 1]?.note ?? null,
+    (page) => page[NOTES_PAGE - 1] ?? null,
   );
 }
 

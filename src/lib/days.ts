@@ -1,4 +1,4 @@
-import { addDays, differenceInCalendarDays, lightFormat, parseISO } from 'date-fns';
+import { addDays, lightFormat, parseISO } from 'date-fns';
 
 /** A calendar date, `YYYY-MM-DD`. Days are cut in the phone's time zone, and sort as text. */
 export type Day = string;
@@ -28,7 +28,8 @@ export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(parseISO(
 
 /** How many days `to` lies after `from`. From the birth date this is the age, day 0 at birth. */
 export const daysBetween = (from: Day, to: Day): number =>
-  differenceInCalendarDays(parseISO(to), parseISO(from));
+  // A bare date parses as UTC, where every day has 24 hours.
+  (Date.parse(to) - Date.parse(from)) / (24 * HOUR);
 
 export const dayCount = ({ from, to }: DayRange): number => daysBetween(from, to) + 1;
 

@@ -1,7 +1,7 @@
 import type { DayRange } from './days';
 
 // What some file system, or a file URL, would read as something other than text.
-const UNSAFE = /[\s<>:"/\\|?*%#\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu;
+const UNSAFE = /[\s<>:"/\\|?*%#^[\]\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu;
 
 // A name may take four bytes a character, and a file name holds 255 with the dates.
 const MOST_CHARACTERS = 55;

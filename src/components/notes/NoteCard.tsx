@@ -2,7 +2,7 @@ import { useRecyclingState } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Column, IconButton, Row, Text, TintedIcon } from '@/components/shared';
-import { useUser } from '@/context/account';
+import { useAuthor } from '@/hooks/useAuthor';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { MINUTE } from '@/lib/days';
@@ -14,10 +14,10 @@ import { PhotoGrid } from './PhotoGrid';
 const FOLDED_LINES = 6;
 const isLong = (text: string) => text.length > 480 || text.split('\n').length > FOLDED_LINES;
 
-export function NoteCard({ note, author }: { note: Note; author: string | null }) {
+export function NoteCard({ note }: { note: Note }) {
   const format = useFormat();
   const now = useNow(MINUTE);
-  const mine = note.ownerId === useUser().id;
+  const { mine, name } = useAuthor(note);
   const [unfolded, setUnfolded] = useRecyclingState(false, [note.id]);
   const long = isLong(note.text);
   const when = `${format.relativeDay(note.createdAt, now)}, ${format.time(note.createdAt)}`;
@@ -26,7 +26,7 @@ export function NoteCard({ note, author }: { note: Note; author: string | null }
       <Row>
         <TintedIcon icon="note-text-outline" tone={mine ? 'accent' : 'feeding'} />
         <Column grow gap={1}>
-          <Text variant="strong">{mine ? t('notes.you') : (author ?? t('notes.formerMember'))}</Text>
+          <Text variant="strong">{mine ? t('notes.you') : name}</Text>
           <Text variant="caption" color="muted">
             {note.updatedAt > note.createdAt ? t('notes.edited', { when }) : when}
           </Text>

@@ -32,8 +32,8 @@ export function NotesScreen() {
         </QueryView>
       }
       data={notes.data?.pages.flat()}
-      keyExtractor={({ note }) => note.id}
-      renderItem={({ item }) => <NoteCard {...item} />}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <NoteCard note={item} />}
       onEndReached={() => void notes.fetchNextPage({ cancelRefetch: false })}
     />
   );

@@ -6,7 +6,6 @@ export const notes = {
   emptyTitle: 'No notes yet',
   emptyMessage: 'Keep a rash, a first smile or a question here, with photos. Notes never appear in a report.',
   you: 'You',
-  formerMember: 'A former member',
   edited: '{{when}} · edited',
   showAll: 'Show all',
   showLess: 'Show less',

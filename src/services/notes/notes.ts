@@ -1,6 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { noteDraftShape, noteProblem, type NoteDraft } from '@/lib/notes';
-import { memberships, notes, type Note } from '@/lib/records';
+import { notes, type Note } from '@/lib/records';
 import { Refusal } from '@/lib/refusal';
 import { photoPath, type Files } from '../files/paths';
 import { findRecord, preference, removeRecord, saveRecord, type Db, type Store } from '../store';
@@ -19,15 +19,14 @@ export interface DraftPlace {
 export const storedDraft = ({ babyId, noteId }: DraftPlace) =>
   preference(`noteDraft:${noteId}`, noteDraftShape, babyId);
 
-/** A page of notes, newest first, each with its author's name if they are still a member. */
+/** A page of notes, newest first. */
 export function readNotes(db: Db, babyId: string, after: Note | null) {
   const older = after
     ? sql`(${notes.createdAt}, ${notes.id}) < (${after.createdAt}, ${after.id})`
     : undefined;
   return db
-    .select({ note: notes, author: memberships.displayName })
+    .select()
     .from(notes)
-    .leftJoin(memberships, and(eq(memberships.babyId, notes.babyId), eq(memberships.userId, notes.ownerId)))
     .where(and(eq(notes.babyId, babyId), older))
     .orderBy(desc(notes.createdAt), desc(notes.id))
     .limit(NOTES_PAGE);

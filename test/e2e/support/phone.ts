@@ -19,7 +19,12 @@ export async function openPhone(
     ...options,
   });
   const page = await context.newPage();
+  // A demo that ran earlier leaves this file, which would make the simulated sensors stream by themselves.
+  await context.route('**/seeds/simulation.json', (route) => route.fulfill({ contentType: 'text/html' }));
   if (now) await page.clock.setSystemTime(now);
+  // Under `npm run dev`, Expo covers the footer with a toast whenever Firestore logs that it is offline.
+  await page.addInitScript(`document.adoptedStyleSheets.push(new CSSStyleSheet());
+    document.adoptedStyleSheets[0].replaceSync('#error-toast { display: none !important }')`);
   await before?.(page);
   await page.goto(account ? `${path}${path.includes('?') ? '&' : '?'}as=${account.email}` : path);
   return page;

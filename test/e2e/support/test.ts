@@ -15,7 +15,7 @@ export const test = base.extend({
         ...options,
         async before(page) {
           pages.push(page);
-          page.on('pageerror', (error) => errors.push(error.stack));
+          page.on('pageerror', (error) => errors.push(String(error)));
           page.on('console', (message) => {
             if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
               errors.push(message.text());
