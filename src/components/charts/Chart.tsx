@@ -5,7 +5,7 @@ import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
 import { fonts, typography } from '@/typography';
-import { CanvasContext, type PenText } from './parts/canvas';
+import { ScreenCanvas, type PenText } from './parts/canvas';
 import { TouchContext } from './parts/Readout';
 
 interface ChartProps {
@@ -61,7 +61,7 @@ export function Chart({
     >
       {width > 0 && (
         <Svg width={width} height={height}>
-          <CanvasContext value={canvas}>{children}</CanvasContext>
+          <ScreenCanvas value={canvas}>{children}</ScreenCanvas>
         </Svg>
       )}
     </View>

@@ -18,6 +18,8 @@ export function bodyOf(paper: Paper): Size {
 export interface Block {
   min: number;
   max: number;
+  /** How far past `max` it may go, sooner than leave the foot of a sheet empty. */
+  spare?: number;
   /** It grows only into room that the others cannot use. */
   yields?: boolean;
   draw: (height: number, width: number) => ReactNode;
@@ -49,9 +51,9 @@ export function stretchOf(blocks: readonly Block[], room: number): number {
 export function fill(blocks: readonly Block[], room: number): { heights: number[]; gap: number } {
   const share = Math.min(1, stretchOf(blocks, room));
   const stretch = ({ min, max }: typeof GAP) => Math.floor(min + (max - min) * share);
-  const lack = Math.max(0, heightOf(blocks, 'max') - room);
-  return {
-    heights: blocks.map((block) => (block.yields ? Math.max(block.min, block.max - lack) : stretch(block))),
-    gap: stretch(GAP),
-  };
+  const left = room - heightOf(blocks, 'max');
+  const beyond = Math.min(1, Math.max(0, left) / (sum(blocks, ({ spare }) => spare) || 1));
+  const heightFor = ({ min, max, spare = 0, yields }: Block) =>
+    yields ? Math.max(min, max + Math.min(0, left)) : stretch({ min, max }) + Math.floor(spare * beyond);
+  return { heights: blocks.map(heightFor), gap: stretch(GAP) };
 }

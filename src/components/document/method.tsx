@@ -13,7 +13,8 @@ const INSETS = 2 * 18 + 22 + 2;
 function setIn(look: keyof typeof FONT_SIZES, lines: MethodLine[], width: number) {
   const fontSize = FONT_SIZES[look];
   const ems = lines.map(
-    ({ title, text }) => 0.6 + 1.35 * lineCount(`${title} ${text}`, fontSize, (width - INSETS) / 2),
+    ({ title, text }) =>
+      0.6 + 1.35 * lineCount(`${title} ${text}`, fontSize, (width - INSETS) / Math.min(2, lines.length)),
   );
   const taller = (cut: number) => Math.max(sum(ems.slice(0, cut)), sum(ems.slice(cut)));
   const cut = least(range(lines.length, 0, -1), taller) ?? 1;

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { Label, Shape, useCanvas } from './canvas';
+import { Label, PaperCanvas, Shape, useCanvas } from './canvas';
 import { boxesPath, dotsPath, down, type Box } from './paths';
 import { clamp } from './plot';
 import { textWidth } from './textWidth';
@@ -17,7 +17,8 @@ export interface Reading {
 export function Readout({ plot, read }: { plot: Box; read: (touchX: number) => Reading | undefined }) {
   const { fontSize, width } = useCanvas();
   const touchX = useContext(TouchContext);
-  const reading = touchX === null ? undefined : read(clamp(touchX, plot.left, plot.right));
+  const onPaper = useContext(PaperCanvas) !== null;
+  const reading = touchX === null || onPaper ? undefined : read(clamp(touchX, plot.left, plot.right));
   if (!reading) return null;
 
   const { x, y, title, detail } = reading;

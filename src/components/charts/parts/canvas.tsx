@@ -1,4 +1,4 @@
-import { createContext, type JSXElementConstructor } from 'react';
+import { createContext, useContext, type JSXElementConstructor } from 'react';
 import { useRequired } from '@/context/required';
 import type { Format } from '@/lib/format';
 import type { ColorName, Palette } from '@/theme';
@@ -35,9 +35,11 @@ export interface Canvas {
   headroom?: number;
 }
 
-export const CanvasContext = createContext<Canvas | null>(null);
+// React Native and the markup renderer keep a context's value in the same slot, so they cannot share one.
+export const ScreenCanvas = createContext<Canvas | null>(null);
+export const PaperCanvas = createContext<Canvas | null>(null);
 
-export const useCanvas = () => useRequired(CanvasContext);
+export const useCanvas = () => useRequired(useContext(PaperCanvas) ? PaperCanvas : ScreenCanvas);
 
 interface ShapeProps {
   d: string;

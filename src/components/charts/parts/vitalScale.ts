@@ -20,7 +20,7 @@ export const vitalScale = (
   limits?: Limits,
 ) =>
   valueScale(canvas, plot, quantity, [...readings, limits?.low, limits?.high], {
-    above: ALERT_MARK_SIZE - 6,
+    above: ALERT_MARK_SIZE - 2,
     below: ALERT_MARK_SIZE + 1,
   });
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { printPalette } from '@/theme';
-import { CanvasContext, type Canvas, type PenText } from '../../charts/parts/canvas';
+import { PaperCanvas, type Canvas, type PenText } from '../../charts/parts/canvas';
 import { useReport } from './context';
 
 const FONT_SIZE = 10;
@@ -38,7 +38,7 @@ export function Figure({ width, height, label, children }: FigureProps) {
   const name = label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true };
   return (
     <svg viewBox={`0 0 ${width} ${height}`} fontSize={FONT_SIZE} fill={printPalette.muted} {...name}>
-      <CanvasContext value={canvas}>{children}</CanvasContext>
+      <PaperCanvas value={canvas}>{children}</PaperCanvas>
     </svg>
   );
 }

@@ -45,6 +45,7 @@ export const chartBlock = (
 ): Block => ({
   min: HEADING_HEIGHT + heights[0],
   max: HEADING_HEIGHT + heights[1],
+  spare: heights[1] - heights[0],
   draw: (height, width) => (
     <>
       <Heading {...heading} />
@@ -61,12 +62,13 @@ export function beside(left: Block, right?: Block | null, { share = 0.5, gutter 
   return {
     min: Math.max(left.min, right.min),
     max: Math.max(left.max, right.max),
+    spare: left.spare,
     draw(height, width) {
       const column = (block: Block, part: number) => {
         const own = Math.round((width - gutter) * part);
         return (
           <div style={{ width: `${((100 * own) / width).toFixed(2)}%` }}>
-            {block.draw(Math.min(height, block.max), own)}
+            {block.draw(Math.min(height, block.max + (block.spare ?? 0)), own)}
           </div>
         );
       };

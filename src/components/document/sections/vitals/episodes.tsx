@@ -42,9 +42,11 @@ function episodesTable(brief: Brief, figures: VitalsFigures) {
   const { format } = brief;
   const { alerts } = figures;
   const badged = alerts.every(alertLabel);
-  function outcome({ missed, acknowledged }: Episode) {
+  function outcome({ missed, acknowledgedAt }: Episode) {
     if (missed) return t('document.alerts.missed');
-    return acknowledged && t('document.alerts.acknowledgedAt', { time: format.time(acknowledged.at) });
+    return (
+      acknowledgedAt !== null && t('document.alerts.acknowledgedAt', { time: format.time(acknowledgedAt) })
+    );
   }
   return tableBlock<Episode>({
     title: t('document.alerts.table'),
