@@ -15,6 +15,7 @@ import {
 import { feeds, flows, isTombstone } from '@/lib/records';
 import { findEntry, findRecord, removeRecord, saveRecord, type Db, type Tx } from '../store';
 import { bottleSpells } from '../store/tables/samples';
+import { asOf } from './derived';
 import type { Stream } from './streams';
 
 /** The last second heard of a feed that is on record as going on. */
@@ -47,15 +48,12 @@ async function saveFeed(tx: Tx, { sensorId, babyId }: Stream, id: string, spell:
   const baby = await findRecord(tx.db, 'baby', babyId);
   if (!baby) throw new Error(`Sensor ${sensorId} has no baby`);
   const owned = { id, sensorId, babyId };
-  await saveRecord(tx, 'feed', {
-    ...owned,
-    source: 'bottle',
-    ongoing,
-    ...sessionFigures(spell, baby.birthDate),
-  });
+  const figures = sessionFigures(spell, baby.birthDate);
+  const asHeard = asOf(tx, figures.endAt);
+  await saveRecord(asHeard, 'feed', { ...owned, source: 'bottle', ongoing, ...figures });
   if (ongoing) return spell.points;
   const fed = feedingPoints(spell);
-  await saveRecord(tx, 'flow', { ...owned, packed: packFlow(fed) });
+  await saveRecord(asHeard, 'flow', { ...owned, packed: packFlow(fed) });
   return spell.points.slice(fed.length);
 }
 

@@ -1,8 +1,9 @@
 import { HOUR } from '@/lib/days';
 import { Refusal } from '@/lib/refusal';
+import { settle } from '@/services/ingest';
 import { readUnsaved } from '@/services/sync/unsaved';
-import { remove, syncedFamily, writeNote } from '../../sim/sync/family';
-import { at } from '../../support/nursery';
+import { ingest, remove, SENSOR_IDS, syncedFamily, writeNote } from '../../sim/sync/family';
+import { at, bodyPackets, bottlePackets, drinking, stages } from '../../support/nursery';
 
 const texts = (phone) => phone.rows('notes').map(({ text }) => text);
 
@@ -99,4 +100,30 @@ test('a queue restored from an old backup undoes nothing', async () => {
   await moment();
   expect(phones.map(texts)).toEqual(Array(3).fill(['Gone']));
   expect(anna.rows('outbox')).toEqual([]);
+});
+
+test('a backup made during a sleep and a feed does not cut them short when it is restored', async () => {
+  const { anna, sam, until, moment } = await syncedFamily();
+  const streams = [
+    bodyPackets(at('07:30'), stages(['deep', 40])),
+    bottlePackets(at('07:59'), drinking(120, 110, 70)),
+  ];
+  const endByTheClock = async () => {
+    for (const id of Object.values(SENSOR_IDS)) await anna.store.write((tx) => settle(tx, id));
+    await moment();
+    return [anna, sam].map((phone) => ['sleeps', 'feeds', 'flows'].flatMap((table) => phone.rows(table)));
+  };
+  for (const packets of streams)
+    await ingest(
+      anna,
+      packets.filter(({ ts }) => ts * 1000 < at('08:00')),
+    );
+  const backup = anna.backUp();
+  await until('09:00');
+  for (const packets of streams) await ingest(anna, packets);
+  const whole = await endByTheClock();
+  expect(whole[1]).toMatchObject([{ deepMin: 40, ongoing: 0 }, { suckedMl: 10, ongoing: 0 }, {}]);
+
+  await anna.restore(backup);
+  expect(await endByTheClock()).toEqual(whole);
 });

@@ -1,3 +1,4 @@
+import { max, pairs } from 'd3-array';
 import { dayStart, HOUR, MINUTE } from '@/lib/days';
 import { frameOf } from '@/lib/figures';
 import { readVitalTrend } from '@/services/figures';
@@ -69,9 +70,11 @@ test('a new phone has today first, says that it lacks the week, and goes on from
   expect(page.mock.results.flatMap(({ value }) => value)).toHaveLength(Math.ceil(lacking / 60));
 });
 
-test('a phone that is cut off while it catches up does not pass the range off as whole', async () => {
+test('a phone catches up in short transactions, and if cut off does not pass the range off as whole', async () => {
   const family = await familyWithAWeek();
   const { sam } = family;
+  const counts = [0];
+  sam.store.onChange(() => counts.push(sam.count('samples')));
   sam.setOnline(true);
   await runUntil(family, () => sam.count('samples') > 0);
   sam.setOnline(false);
@@ -80,6 +83,7 @@ test('a phone that is cut off while it catches up does not pass the range off as
   sam.setOnline(true);
   await family.moment();
   expect([await ensureRange(sam, WEEK), sam.count('samples')]).toEqual([true, WEEK_OF_SAMPLES]);
+  expect(max(pairs(counts, (before, after) => after - before))).toBeLessThan(1000);
 });
 
 test('a moment of signal that brings a note and no readings does not make the range whole', async () => {
