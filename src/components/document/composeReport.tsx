@@ -50,6 +50,6 @@ export async function composeReport(store: Pick<Store, 'read'>, order: ReportOrd
     ),
   }));
 
-  const title = `${baby.name}, ${format.range(choice.from, choice.to)}`;
-  return { html: pageHtml(pages.map(({ markup }) => markup).join(''), { paper, fonts, title }), pages };
+  const head = renderToStaticMarkup(<title>{`${baby.name}, ${format.range(choice.from, choice.to)}`}</title>);
+  return { html: pageHtml(pages.map(({ markup }) => markup).join(''), { paper, fonts, head }), pages };
 }
