@@ -9,13 +9,12 @@ import { saveRecord, type Store, type Tx } from '@/services/store';
 import { saveEntry, spanOfEntry, type EntryLine } from './entries';
 import { isPacketLine, limitOf, type LineOf, type PacketLine, type RecordingLine } from './lines';
 
-export const RECORDED_SERIALS: Record<SensorKind, string> = { body: 'PB-0000-4F2A', bottle: 'PF-0000-91C7' };
+const SERIALS: Record<SensorKind, string> = { body: 'PB-0000-4F2A', bottle: 'PF-0000-91C7' };
 
 const LINES_PER_TRANSACTION = 20_000;
 
 export interface PlayOptions {
   babyId?: string;
-  serials?: Record<SensorKind, string>;
   /** Nothing follows the recording, so whatever is going on at its end is over. */
   ended?: boolean;
 }
@@ -44,7 +43,6 @@ class Player {
   constructor(
     private store: Store,
     private baby: Baby,
-    private serials: Record<SensorKind, string>,
   ) {}
 
   async take(line: Exclude<RecordingLine, LineOf<'baby'>>): Promise<void> {
@@ -100,10 +98,10 @@ class Player {
         const packets = this.packets[kind].splice(0);
         if (packets.length === 0) continue;
         const sensor = await saveRecord(tx, 'sensor', {
-          id: sensorIdOf(this.baby.id, tx.userId, this.serials[kind]),
+          id: sensorIdOf(this.baby.id, tx.userId, SERIALS[kind]),
           babyId: this.baby.id,
           kind,
-          hardwareId: this.serials[kind],
+          hardwareId: SERIALS[kind],
           name: t(`sensors.kind.${kind}`),
           firmware: '',
           batteryPct: packets.at(-1)!.bat,
@@ -126,11 +124,11 @@ function saveBaby(store: Store, id: string, { name, sex, birthDate, dueDate = nu
 export async function playRecording(
   store: Store,
   lines: Iterable<RecordingLine>,
-  { babyId = 'recorded-baby', serials = RECORDED_SERIALS, ended = false }: PlayOptions = {},
+  { babyId = 'recorded-baby', ended = false }: PlayOptions = {},
 ): Promise<Played> {
   let player: Player | undefined;
   for (const line of lines) {
-    if (line.type === 'baby') player ??= new Player(store, await saveBaby(store, babyId, line), serials);
+    if (line.type === 'baby') player ??= new Player(store, await saveBaby(store, babyId, line));
     else if (player) await player.take(line);
     else break;
   }

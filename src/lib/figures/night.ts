@@ -3,7 +3,7 @@ import type { Sleep } from '../records';
 import type { Stage } from '../samples';
 import { countStages, type StageMinutes } from '../sleep';
 import { NIGHT_HOURS } from '../summaries';
-import { minutesOf, overlapOf, overlaps } from './frame';
+import { overlapOf, overlaps } from './frame';
 import { totalOf } from './trend';
 import type { Frame } from './types';
 

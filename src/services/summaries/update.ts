@@ -1,6 +1,7 @@
 import { extent } from 'd3-array';
 import { and, desc, eq, ne } from 'drizzle-orm';
 import { phoneTimeZone, SECOND, type Span } from '@/lib/days';
+import { spanOfDays } from '@/lib/figures/frame';
 import type { Sample } from '@/lib/samples';
 import { addSamples, emptySummary, type DaySummary } from '@/lib/summaries';
 import type { Db, Store, Tx } from '../store';
@@ -53,13 +54,12 @@ async function recutDay(tx: Tx, babyId: string, old: Span): Promise<Span[]> {
 export async function summarizeSamples(tx: Tx, babyId: string, samples: Sample[]): Promise<void> {
   const [first, last] = extent(samples, (sample) => sample.ts * SECOND);
   if (first === undefined) return;
-  const span = { startAt: first, endAt: last + 1 };
-  const days = daysTouching(span);
+  const days = daysTouching({ startAt: first, endAt: last + 1 });
   const rows = await tx.db
     .select({ vitals: vitalDays, staged: stageDays.staged })
     .from(vitalDays)
     .innerJoin(stageDays, isDay(stageDays, babyId, vitalDays))
-    .where(reaching(vitalDays, babyId, span));
+    .where(reaching(vitalDays, babyId, spanOfDays(days)));
 
   // A summary that lacked these samples would be trusted again if the phone went back to its zone.
   const rebuilt: Span[] = [];
