@@ -1,5 +1,5 @@
 import { connectAuthEmulator, inMemoryPersistence, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { connect, type Cloud } from '@/services/cloud/connect';
 import { EMULATORS, emulatorUrl, PROJECT_ID } from './emulatorSettings';
@@ -9,7 +9,7 @@ export function connectEmulators(name?: string, persistence: Persistence = inMem
   const options = { projectId: PROJECT_ID, apiKey: 'emulator', authDomain: `${PROJECT_ID}.firebaseapp.com` };
   const cloud = connect(options, persistence, name);
   connectAuthEmulator(cloud.auth, emulatorUrl('auth'), { disableWarnings: true });
-  connectFirestoreEmulator(cloud.firestore, EMULATORS.firestore.host, EMULATORS.firestore.port);
+  connectFirestoreEmulator(getFirestore(cloud.auth.app), EMULATORS.firestore.host, EMULATORS.firestore.port);
   connectFunctionsEmulator(cloud.functions, EMULATORS.functions.host, EMULATORS.functions.port);
   return cloud;
 }

@@ -20,8 +20,14 @@ export async function sendEverything(
   arrived: () => Promise<unknown> = async () => true,
 ): Promise<void> {
   let cause: unknown;
-  const server = firestoreServer(cloud, store.userId);
-  const sync = startSync({ store, files, server, clock: systemClock, onFailure: (error) => (cause = error) });
+  const connect = async () => firestoreServer(cloud.auth, store.userId);
+  const sync = startSync({
+    store,
+    files,
+    connect,
+    clock: systemClock,
+    onFailure: (error) => (cause = error),
+  });
   try {
     for (let fewest = Infinity, movedAt = Date.now(); ; await sleep(100)) {
       const queued = await store.read((db) => db.select().from(outbox));

@@ -27,8 +27,8 @@ async function openPhone(name) {
   const account = await signUp(name);
   const store = await openTestStore({ userId: account.id, now: Date.now() });
   const files = memoryFiles();
-  const server = firestoreServer(account.cloud, account.id);
-  const sync = startSync({ store, files, server, clock: systemClock, onFailure() {} });
+  const connect = async () => firestoreServer(account.cloud.auth, account.id);
+  const sync = startSync({ store, files, connect, clock: systemClock, onFailure() {} });
   running.push(sync);
   const rows = (table, columns = '*') =>
     store.driver.database.prepare(`select ${columns} from ${table} order by 1`).all();

@@ -14,8 +14,8 @@ import {
   tombstoneOf,
   without,
 } from '../rules/documents';
-import { MemoryDatabase } from '../sim/sync/memoryDatabase';
-import { memoryServer } from '../sim/sync/memoryServer';
+import { MemoryDatabase } from '../support/sync/memoryDatabase';
+import { memoryServer } from '../support/sync/memoryServer';
 import { eventually } from '../support/eventually';
 import { openFirestoreProject } from '../support/firestoreProject';
 
@@ -35,7 +35,7 @@ async function onTheEmulator() {
     connect(userId, auth = { currentUser: { uid: userId }, authStateReady() {} }) {
       const firestore = project.connect(userId);
       const setOnline = (online) => (online ? enableNetwork : disableNetwork)(firestore);
-      return { ...firestoreServer({ auth, firestore }, userId), setOnline };
+      return { ...firestoreServer(auth, userId, firestore), setOnline };
     },
     close: project.close,
   };

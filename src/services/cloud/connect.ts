@@ -1,12 +1,10 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
-/** One phone's connection to the Firebase project. */
+/** One phone's connection to the Firebase project. Only sync uses Firestore, and loads it itself. */
 export interface Cloud {
   auth: Auth;
-  firestore: Firestore;
   functions: Functions;
 }
 
@@ -15,7 +13,6 @@ export function connect(options: FirebaseOptions, persistence: Persistence, name
   const app = initializeApp(options, name);
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
     functions: getFunctions(app),
   };
 }

@@ -10,13 +10,14 @@ import type { SyncServer } from './server';
 export interface SyncOptions {
   store: Store;
   files: Files;
-  server: SyncServer;
+  connect(): Promise<SyncServer>;
   clock: Clock;
   /** Hears of each failure. Sync tries again by itself. */
   onFailure(error: unknown): void;
 }
 
 export interface SyncContext extends SyncOptions {
+  server: SyncServer;
   scope: Scope;
 }
 

@@ -8,6 +8,7 @@ import { isMember, type SyncOptions } from './context';
 import { holdsSpan } from './coverage';
 import { Scope } from './scope';
 import { keepReleasing, keepSending } from './sender';
+import type { SyncServer } from './server';
 
 /** Firestore also answers from its cache for a moment while it is well. */
 const UNREACHABLE_AFTER = 3 * SECOND;
@@ -33,14 +34,13 @@ export interface Sync {
 
 /** Keeps one account's store and the server in step, until it is stopped. */
 export function startSync(options: SyncOptions): Sync {
-  const { store, server, clock, onFailure } = options;
+  const { store, clock, onFailure } = options;
   const events = mitt<{ status: void; online: void }>();
   const on = (type: 'status' | 'online') => (listener: () => void) => {
     events.on(type, listener);
     return () => events.off(type, listener);
   };
   const scope = new Scope(clock, onFailure, on('online'));
-  const context = { ...options, scope };
 
   const reach = { network: true, server: true };
   const isOffline = () => !reach.network || !reach.server;
@@ -52,31 +52,36 @@ export function startSync(options: SyncOptions): Sync {
   }
 
   let doubt: Scope | null = null;
+  function onReach(reached: boolean) {
+    if (reached) {
+      doubt?.end();
+      doubt = null;
+      setReach('server', true);
+    } else if (!doubt) {
+      doubt = scope.child();
+      void doubt.rest(UNREACHABLE_AFTER).then(() => setReach('server', false));
+    }
+  }
+
   let known = false;
-  const account = followAccount(context, {
-    onReach(reached) {
-      if (reached) {
-        doubt?.end();
-        doubt = null;
-        setReach('server', true);
-      } else if (!doubt) {
-        doubt = scope.child();
-        void doubt.rest(UNREACHABLE_AFTER).then(() => setReach('server', false));
-      }
-    },
-    onKnown() {
-      if (!known) void scope.persist(() => store.write((tx) => accountKnown.write(tx, true)));
-      known = true;
-    },
+  function onKnown() {
+    if (!known) void scope.persist(() => store.write((tx) => accountKnown.write(tx, true)));
+    known = true;
+  }
+
+  let link: ({ server: SyncServer } & ReturnType<typeof followAccount>) | undefined;
+  void scope.persist(options.connect).then((server) => {
+    const context = { ...options, server, scope };
+    link = { server, ...followAccount(context, { onReach, onKnown }) };
+    void keepSending(context);
+    void keepReleasing(context);
   });
-  void keepSending(context);
-  void keepReleasing(context);
 
   return {
     isOffline,
     onStatus: on('status'),
     setConnected(connected) {
-      if (connected && !reach.network) server.reconnect().catch(onFailure);
+      if (connected && !reach.network) link?.server.reconnect().catch(onFailure);
       setReach('network', connected);
     },
     async ensureRange(babyId, range) {
@@ -85,7 +90,7 @@ export function startSync(options: SyncOptions): Sync {
       const askedAt = clock.now();
       for (;;) {
         const now = clock.now();
-        const live = !isOffline() && REPORTED_KINDS.every((kind) => account.isCurrent(babyId, kind));
+        const live = !isOffline() && REPORTED_KINDS.every((kind) => link?.isCurrent(babyId, kind));
         const whole = await store.read((db) =>
           holdsSpan(db, { userId, babyId, span: rangeSpan(range), now, live }),
         );

@@ -1,3 +1,4 @@
+import type { Auth } from 'firebase/auth';
 import {
   Bytes,
   collection,
@@ -7,6 +8,7 @@ import {
   enableNetwork,
   getDocFromServer,
   getDocsFromServer,
+  getFirestore,
   limit,
   onSnapshot,
   orderBy,
@@ -21,7 +23,6 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import { SYNCED_AT } from '@/lib/records/cloud';
-import type { Cloud } from '../cloud/connect';
 import { Denied, type CloudDocument, type Fields, type SyncServer } from './server';
 
 const DENIALS = ['permission-denied', 'not-found', 'invalid-argument'];
@@ -52,7 +53,7 @@ function confirmed<Snapshot extends { metadata: SnapshotMetadata }>(snapshot: Sn
   return snapshot;
 }
 
-export function firestoreServer({ auth, firestore }: Cloud, userId: string): SyncServer {
+export function firestoreServer(auth: Auth, userId: string, firestore = getFirestore(auth.app)): SyncServer {
   function requireSignIn() {
     if (auth.currentUser?.uid !== userId) throw new Error('The account is not signed in.');
   }

@@ -5,7 +5,6 @@ import type { Cloud } from '../cloud/connect';
 import { files } from '../files/files';
 import type { Store } from '../store';
 import { startSync, type Sync } from './engine';
-import { firestoreServer } from './firestoreServer';
 
 // Left alone, NetInfo polls a host of Google's. Firestore's own connection tells more, and to nobody else.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -16,7 +15,8 @@ function start(store: Store, cloud: Cloud): Sync {
   const sync = startSync({
     store,
     files,
-    server: firestoreServer(cloud, store.userId),
+    // Firestore is large and no screen needs it, so it loads while they draw.
+    connect: async () => (await import('./firestoreServer')).firestoreServer(cloud.auth, store.userId),
     clock: systemClock,
     onFailure: (error) => console.info('Sync will try again.', error),
   });

@@ -2,7 +2,7 @@ import { HOUR } from '@/lib/days';
 import { Refusal } from '@/lib/refusal';
 import { settle } from '@/services/ingest';
 import { readUnsaved } from '@/services/sync/unsaved';
-import { ingest, remove, SENSOR_IDS, syncedFamily, writeNote } from '../../sim/sync/family';
+import { ingest, remove, SENSOR_IDS, syncedFamily, writeNote } from '../../support/sync/family';
 import { at, bodyPackets, bottlePackets, drinking, stages } from '../../support/nursery';
 
 const texts = (phone) => phone.rows('notes').map(({ text }) => text);

@@ -1,6 +1,6 @@
 import { HOUR } from '@/lib/days';
 import { readUnsaved } from '@/services/sync/unsaved';
-import { addPhoto, ingest, pictureOf, remove, syncedFamily, writeNote } from '../../sim/sync/family';
+import { addPhoto, ingest, pictureOf, remove, syncedFamily, writeNote } from '../../support/sync/family';
 import { at, bodyPackets, stages } from '../../support/nursery';
 
 test('a refused edit is undone alone, keeps its text, and lets the rest of the queue through', async () => {

@@ -1,4 +1,4 @@
-import { playFaultSchedule } from '../../sim/sync/faultSchedule';
+import { playFaultSchedule } from '../../support/sync/faultSchedule';
 
 test.each([0, 50, 100, 150])(
   'two phones end equal and lose nothing in 50 fault schedules from seed %i',

@@ -2,8 +2,8 @@ import { MINUTE } from '@/lib/days';
 import { findRecord, saveRecord } from '@/services/store';
 import { accountKnown } from '@/services/sync/engine';
 import { forgetBaby } from '@/services/sync/forget';
-import { addPhoto, ingest, syncedFamily, writeNote } from '../../sim/sync/family';
-import { syncWorld } from '../../sim/sync/world';
+import { addPhoto, ingest, syncedFamily, writeNote } from '../../support/sync/family';
+import { syncWorld } from '../../support/sync/world';
 import { at, bodyPackets, bottlePackets, drinking, openNursery, stages } from '../../support/nursery';
 
 /** The tables that hold any row, SQLite's own aside. */

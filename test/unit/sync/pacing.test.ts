@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '@/lib/days';
 import { settle } from '@/services/ingest';
 import { updateSensor } from '@/services/monitor/pairing';
-import { ingest, SENSOR_IDS, stream, syncedFamily } from '../../sim/sync/family';
+import { ingest, SENSOR_IDS, stream, syncedFamily } from '../../support/sync/family';
 import { at, bodyPackets, bottlePackets, drinking, heartRates, stages, times } from '../../support/nursery';
 
 const changeSensor = (phone, changes) =>

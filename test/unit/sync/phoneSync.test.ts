@@ -17,6 +17,7 @@ test('an account has one sync, which follows the network and ends with the sign-
   firestoreServer.mockReturnValue({ watch: () => unsubscribe, reconnect });
   const store = await openTestStore();
   const sync = syncOf(store, {});
+  await new Promise(setImmediate);
   const [[onNetwork], [, onUser]] = [
     NetInfo.addEventListener.mock.lastCall,
     onAuthStateChanged.mock.lastCall,

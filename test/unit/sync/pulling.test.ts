@@ -4,7 +4,15 @@ import { frameOf } from '@/lib/figures';
 import { readVitalTrend } from '@/services/figures';
 import { addressOf } from '@/services/monitor/pairing';
 import { PAGING } from '@/services/sync/collections';
-import { addPhoto, ingest, pictureOf, remove, stream, syncedFamily, writeNote } from '../../sim/sync/family';
+import {
+  addPhoto,
+  ingest,
+  pictureOf,
+  remove,
+  stream,
+  syncedFamily,
+  writeNote,
+} from '../../support/sync/family';
 import { at, bodyPackets, heartRates, times } from '../../support/nursery';
 
 const TODAY = { from: '2026-06-15', to: '2026-06-15' };

@@ -1,7 +1,7 @@
 import { SECOND } from '@/lib/days';
 import { membershipId, SERVER_OWNER } from '@/lib/records';
 import { documentPath } from '@/lib/records/cloud';
-import { manualClock } from '../clock';
+import { manualClock } from './clock';
 import { MemoryDatabase } from './memoryDatabase';
 import { Phone } from './phone';
 

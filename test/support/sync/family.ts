@@ -1,7 +1,7 @@
 import { photoPath } from '@/services/files/paths';
 import { ingestPackets } from '@/services/ingest';
 import { removeRecord, saveRecord } from '@/services/store';
-import { at, openNursery } from '../../support/nursery';
+import { at, openNursery } from '../nursery';
 import { syncWorld } from './world';
 
 export const SENSOR_IDS = { body: 'mira_anna_PB', bottle: 'mira_anna_PF' };

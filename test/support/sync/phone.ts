@@ -2,7 +2,7 @@ import { openStore } from '@/services/store';
 import { startSync } from '@/services/sync/engine';
 import { Denied } from '@/services/sync/server';
 import { nodeDriver } from '../../../dev/nodeDriver';
-import { memoryFiles } from '../memoryFiles';
+import { memoryFiles } from '../../sim/memoryFiles';
 import { memoryServer } from './memoryServer';
 import { meteredServer } from './meteredServer';
 
@@ -41,7 +41,7 @@ export class Phone {
     this.sync = startSync({
       store: this.store,
       files: mortal(this.files, ['write', 'remove']),
-      server: mortal(meteredServer(server, this.meter), ['commit', 'get', 'page']),
+      connect: async () => mortal(meteredServer(server, this.meter), ['commit', 'get', 'page']),
       clock,
       onFailure: (error) =>
         error instanceof Denied || error.message === 'unavailable' || this.faults.push(error),
