@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Leaves the Paper components that Pipit does not use out of the bundle.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Leaves the Paper components that Pipit does not use out of the bundle.
+    production: { plugins: ['react-native-paper/babel'] },
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

@@ -15,6 +15,8 @@ const zones = [
   { target: SHIPPED, from: ['dev', 'test'], message: 'Nothing that ships may import from dev/ or test/.' },
 ];
 
+const paths = [{ name: 'date-fns', message: 'Metro would bundle all of it: import date-fns/<function>.' }];
+
 const impure = [
   'react',
   'react-*',
@@ -46,10 +48,14 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  { files: ['src/**'], rules: { 'no-restricted-imports': ['error', { paths }] } },
   {
     files: ['src/lib/**'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: [{ group: impure, message: 'lib is pure rules.' }] }],
+      'no-restricted-imports': [
+        'error',
+        { paths, patterns: [{ group: impure, message: 'lib is pure rules.' }] },
+      ],
     },
   },
   {

@@ -32,5 +32,5 @@ function onPhone(platform) {
 
 module.exports = {
   testTimeout: 60_000,
-  projects: [...['unit', 'rules', 'cloud'].map(onNode), ...['ios', 'android'].map(onPhone)],
+  projects: [...['unit', 'rules', 'cloud', 'release'].map(onNode), ...['ios', 'android'].map(onPhone)],
 };

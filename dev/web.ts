@@ -2,6 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import { createServer } from 'node:http';
+import { availableParallelism } from 'node:os';
 import { promisify } from 'node:util';
 import sirv from 'sirv';
 import { answers, NOTHING_TO_STOP, type Running } from './running';
@@ -17,13 +18,25 @@ const EXPO = require.resolve('expo/bin/cli');
 const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const DEMO_BUILD = { PIPIT_ADAPTERS: 'dev' };
 
-/** Bundles the app into a folder: a release build, unless `settings` choose the demo's adapters. */
-export async function exportApp(folder: string, options: string[], settings = {}): Promise<void> {
-  await promisify(execFile)(process.execPath, [EXPO, 'export', '--output-dir', folder, ...options], {
-    env: { ...process.env, ...OFFLINE, NODE_ENV: 'production', ...settings },
-    maxBuffer: 2 ** 26,
-  });
+/** Runs an Expo command for a production build, and gives what it printed. */
+export async function runExpo(words: string[], settings = {}): Promise<string> {
+  const env = { ...process.env, ...OFFLINE, NODE_ENV: 'production' as const, ...settings };
+  return (await promisify(execFile)(process.execPath, [EXPO, ...words], { env, maxBuffer: 2 ** 26 })).stdout;
 }
+
+/** Bundles the app into a folder: a release build, unless `settings` choose the demo's adapters. */
+export const exportApp = (folder: string, options: string[], settings = {}) =>
+  runExpo(
+    [
+      'export',
+      '--output-dir',
+      folder,
+      '--max-workers',
+      String(Math.min(4, availableParallelism())),
+      ...options,
+    ],
+    settings,
+  );
 
 /** Builds and serves the demo, or uses the one that is being served already. */
 export async function serveDemo(): Promise<Running> {

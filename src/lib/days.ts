@@ -1,4 +1,6 @@
-import { addDays, lightFormat, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date, `YYYY-MM-DD`. Days are cut in the phone's time zone, and sort as text. */
 export type Day = string;

@@ -1,4 +1,5 @@
-import { parseISO, subYears } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+import { subYears } from 'date-fns/subYears';
 import { z } from 'zod';
 import { t } from '@/locales';
 import { dayOf, lastDays, shiftDay, type Day, type DayRange } from './days';

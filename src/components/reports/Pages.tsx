@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { pageHtml } from '@/components/document';
+import { pageHtml } from '@/components/document/pageHtml';
 import { makeStyles, Row, Text, Touchable } from '@/components/shared';
 import { Pager } from '@/components/shared/layout/Pager';
 import { PAPERS } from '@/lib/paper';

@@ -1,13 +1,15 @@
 import { DefaultTheme, type Theme as RouterTheme } from 'expo-router';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin knows neither types nor the MD3 themes, and bundles all of Paper for a name it lacks.
+import { configureFonts, DefaultTheme as base } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 import { palettes } from '@/theme';
 import { fonts } from '@/typography';
 import type { Theme } from './useTheme';
 
 export function paperTheme({ dark, colors }: Theme, reducedMotion: boolean): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...base,
+    dark,
     animation: { scale: reducedMotion ? 0 : 1 },
     fonts: configureFonts({ config: { fontFamily: fonts.medium, fontWeight: '400', letterSpacing: 0 } }),
     colors: {

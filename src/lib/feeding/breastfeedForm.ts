@@ -1,4 +1,5 @@
-import { lightFormat, parseISO } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { t } from '@/locales';
 import { dayOf, dayStart, MINUTE, type Day, type Span } from '../days';

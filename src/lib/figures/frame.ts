@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { dayCount, dayStart, MINUTE, type Day, type DayRange, type Span } from '../days';
 import type { DaySpan, Frame, Grain, Period } from './types';
 

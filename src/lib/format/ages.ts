@@ -1,4 +1,5 @@
-import { addMonths, differenceInCalendarMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { t } from '@/locales';
 import { dayOf, daysBetween, dayStart, type Day } from '../days';
 

@@ -1,4 +1,5 @@
-import { format, lightFormat } from 'date-fns';
+import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { t } from '@/locales';
 import { dayOf, daysBetween, dayStart, HOUR, MINUTE, SECOND, type Day } from '../days';
 

@@ -1,5 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { endOfDay, lightFormat, max as latest, min as earliest, parseISO } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { max as latest } from 'date-fns/max';
+import { min as earliest } from 'date-fns/min';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { t } from '@/locales';

@@ -1,4 +1,4 @@
-import { startOfHour } from 'date-fns';
+import { startOfHour } from 'date-fns/startOfHour';
 import { HOUR, SECOND } from '@/lib/days';
 import type { VitalsFigures } from '@/lib/figures';
 import { readingOf, VITALS, type Sample, type Vital } from '@/lib/samples';
