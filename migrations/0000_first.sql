@@ -270,12 +270,24 @@ CREATE TABLE `vital_days` (
 	`startAt` integer NOT NULL,
 	`endAt` integer NOT NULL,
 	`zone` text NOT NULL,
+	`totals` text NOT NULL,
 	`tracked` text NOT NULL,
 	`positions` text NOT NULL,
 	`heartRate` text,
 	`skinTemp` text,
 	`spo2` text,
 	PRIMARY KEY(`babyId`, `startAt`, `endAt`)
+);
+--> statement-breakpoint
+CREATE TABLE `vital_months` (
+	`babyId` text NOT NULL,
+	`startAt` integer NOT NULL,
+	`endAt` integer NOT NULL,
+	`readings` integer NOT NULL,
+	`heartRate` text,
+	`skinTemp` text,
+	`spo2` text,
+	PRIMARY KEY(`babyId`, `startAt`)
 );
 --> statement-breakpoint
 CREATE TABLE `cursors` (
