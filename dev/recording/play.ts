@@ -6,6 +6,7 @@ import { t } from '@/locales';
 import { saveLimits } from '@/services/alerts';
 import { ingestPackets, settle } from '@/services/ingest';
 import { saveRecord, type Store, type Tx } from '@/services/store';
+import { recutSummaries } from '@/services/summaries';
 import { saveEntry, spanOfEntry, type EntryLine } from './entries';
 import { isPacketLine, limitOf, type LineOf, type PacketLine, type RecordingLine } from './lines';
 
@@ -65,6 +66,7 @@ class Player {
     const { baby, sensors, first, last } = this;
     for (const { id } of Object.values(sensors))
       await this.store.write((tx) => settle(tx, id, ended ? 'unpair' : 'clock'));
+    await recutSummaries(this.store);
     const range =
       first <= last ? { from: dayOf(first), to: dayOf(last) } : { from: baby.birthDate, to: baby.birthDate };
     return { baby, sensors, range, endAt: Math.max(last, baby.createdAt) + MINUTE };

@@ -3,23 +3,27 @@ import { POSITIONS, VITALS, type Sample, type Vital } from './samples';
 
 /**
  * Readings taken together, in the integers that samples are stored in: a count, a sum, the lowest and the
- * highest, for one period after another. They are flat because a year has 26,000 of them to parse.
+ * highest, for one place after another. Flat arrays parse several times faster than nested ones.
  */
 export type Tallies = number[];
 export const TALLY_SIZE = 4;
 
 export interface ReadingSummary {
-  day: Tallies;
   /** For each hour since the day began: up to 25 when the clocks go back. */
   hours: Tallies;
-  /** How often each value was read, from the day's lowest to its highest. */
+  /** How often each value was read, from the lowest up. */
   histogram: number[];
+  lowest: number;
 }
+
+export type VitalReadings = Record<Vital, ReadingSummary | null>;
 
 /** Minutes since the day began, in order, each run up to but not including its end. */
 export type MinuteRuns = [start: number, end: number][];
 
-export interface VitalSummary extends Record<Vital, ReadingSummary | null> {
+export interface VitalSummary extends VitalReadings {
+  /** The whole day, for each of VITALS. */
+  totals: Tallies;
   /** The minutes that have a vital or a position. */
   tracked: MinuteRuns;
   /** A count for each of POSITIONS. */
@@ -40,43 +44,51 @@ export const emptySummary = (): DaySummary => ({
   heartRate: null,
   skinTemp: null,
   spo2: null,
+  totals: [],
   tracked: [],
   positions: { night: POSITIONS.map(() => 0), day: POSITIONS.map(() => 0) },
   staged: [],
 });
 
-/** Null for a period without readings. */
-export function tallyAt(tallies: Tallies, period = 0) {
-  const at = period * TALLY_SIZE;
-  const count = tallies[at];
-  return count ? { count, sum: tallies[at + 1]!, min: tallies[at + 2]!, max: tallies[at + 3]! } : null;
-}
-
-/** Adds each of `more` to a tally of `totals`, in place, beginning with that of the period `first`. */
-export function addTallies(totals: Tallies, more: Tallies, first = 0): void {
-  let to = first * TALLY_SIZE;
-  const { length } = more;
-  while (totals.length < to + length) totals.push(0);
-  for (let from = 0; from < length; from += TALLY_SIZE, to += TALLY_SIZE) {
-    const count = more[from]!;
-    if (count === 0) continue;
-    const before = totals[to]!;
-    totals[to] = before + count;
-    totals[to + 1]! += more[from + 1]!;
-    if (before === 0 || more[from + 2]! < totals[to + 2]!) totals[to + 2] = more[from + 2]!;
-    if (before === 0 || more[from + 3]! > totals[to + 3]!) totals[to + 3] = more[from + 3]!;
+/** The readings at one place in all of these together. Null if there are none. */
+export function sumTallies(all: Tallies[], place = 0) {
+  const at = place * TALLY_SIZE;
+  let count = 0;
+  let sum = 0;
+  let min = Infinity;
+  let max = -Infinity;
+  for (let index = all.length - 1; index >= 0; index -= 1) {
+    const tallies = all[index]!;
+    const readings = tallies[at];
+    if (!readings) continue;
+    count += readings;
+    sum += tallies[at + 1]!;
+    if (tallies[at + 2]! < min) min = tallies[at + 2]!;
+    if (tallies[at + 3]! > max) max = tallies[at + 3]!;
   }
+  return count > 0 ? { count, sum, min, max } : null;
 }
 
-function addReading({ day, hours, histogram }: ReadingSummary, hour: number, value: number): void {
-  const lowest = tallyAt(day)?.min ?? value;
-  for (let missing = lowest - value; missing > 0; missing -= 1) histogram.unshift(0);
-  const bin = Math.max(0, value - lowest);
+function addToTally(tallies: Tallies, place: number, value: number): void {
+  const at = place * TALLY_SIZE;
+  while (tallies.length < at + TALLY_SIZE) tallies.push(0);
+  const isFirst = tallies[at] === 0;
+  tallies[at]! += 1;
+  tallies[at + 1]! += value;
+  if (isFirst || value < tallies[at + 2]!) tallies[at + 2] = value;
+  if (isFirst || value > tallies[at + 3]!) tallies[at + 3] = value;
+}
+
+export const countReadings = (tallies: Tallies): number =>
+  tallies.reduce((count, value, at) => (at % TALLY_SIZE === 0 ? count + value : count), 0);
+
+function addReading(summary: ReadingSummary, hour: number, value: number): void {
+  const { hours, histogram } = summary;
+  for (; summary.lowest > value; summary.lowest -= 1) histogram.unshift(0);
+  const bin = value - summary.lowest;
   while (histogram.length <= bin) histogram.push(0);
   histogram[bin]! += 1;
-  const reading = [1, value, value, value];
-  addTallies(day, reading);
-  addTallies(hours, reading, hour);
+  addToTally(hours, hour, value);
 }
 
 function addMinute(runs: MinuteRuns, minute: number): void {
@@ -106,7 +118,8 @@ export function addSamples(summary: DaySummary, day: Span, samples: Sample[]): D
     for (const vital of VITALS) {
       const value = sample[vital];
       if (value === null) continue;
-      addReading((summary[vital] ??= { day: [], hours: [], histogram: [] }), hour, value);
+      addReading((summary[vital] ??= { hours: [], histogram: [], lowest: value }), hour, value);
+      addToTally(summary.totals, VITALS.indexOf(vital), value);
       hasVital = true;
     }
     if (sample.position !== null) summary.positions[isNight(at) ? 'night' : 'day'][sample.position]! += 1;

@@ -100,7 +100,7 @@ function periodStarts(days: DaySpan[], grain: Grain): number[] {
   return starts;
 }
 
-const periodsOf = (days: DaySpan[], grain: Grain): Period[] =>
+export const periodsOf = (days: DaySpan[], grain: Grain): Period[] =>
   periodStarts(days, grain).map((offset, index, starts) =>
     periodOf(days, offset, starts[index + 1] ?? days.length),
   );

@@ -1,3 +1,4 @@
+import { range, union } from 'd3-array';
 import { MINUTE, type Span } from '../days';
 import type { Sleep } from '../records';
 import type { Stage } from '../samples';
@@ -49,15 +50,14 @@ function nightAround(midnight: number): Span {
   return { startAt, endAt: new Date(midnight).setHours(NIGHT_HOURS.until) };
 }
 
-/** The last night with sleep whose morning is in the range; failing that, the range's last evening. */
-export function latestNight(frame: Frame, sleeps: SleepRow[]): Night | null {
-  const last = sleeps.at(-1);
-  if (!last) return null;
-  const midnights = [...frame.days.map((day) => day.startAt).reverse(), frame.whole.endAt];
-  for (const midnight of midnights) {
-    const night = nightAround(midnight);
-    if (night.startAt >= last.endAt) continue;
-    const found = sleeps
+/**
+ * The last night with sleep whose morning is in the range; failing that, the range's last evening.
+ * Takes the sessions that reach into each of the frame's days.
+ */
+export function latestNight(frame: Frame, slept: SleepRow[][]): Night | null {
+  for (const morning of [...range(slept.length).reverse(), slept.length]) {
+    const night = nightAround(frame.days[morning]?.startAt ?? frame.whole.endAt);
+    const found = [...union(slept[morning - 1] ?? [], slept[morning] ?? [])]
       .filter((sleep) => overlaps(sleep, night))
       .map((sleep) => cutSleep(sleep, frame.whole));
     if (!found[0]) continue;

@@ -1,12 +1,11 @@
+import { range, sum } from 'd3-array';
 import { sideOf, type Limit } from '../alerts';
 import { HOUR, type Span } from '../days';
-import { VITAL_SCALE, type Vital } from '../samples';
-import { addTallies, TALLY_SIZE, tallyAt, type ReadingSummary, type Tallies } from '../summaries';
+import { VITAL_SCALE, VITALS, type Vital } from '../samples';
+import { sumTallies, TALLY_SIZE, type ReadingSummary, type Tallies, type VitalSummary } from '../summaries';
+import { CLOCK_HOURS } from './pooled';
 import { isUnfinished, trendOf } from './trend';
 import type { Extremes, Frame, Trend } from './types';
-
-/** One vital's summary for each of a frame's days. */
-export type ReadingDays = (ReadingSummary | null | undefined)[];
 
 export interface VitalStats extends Extremes {
   readings: number;
@@ -20,11 +19,9 @@ export interface LimitShares {
   above: number;
 }
 
-const CLOCK_HOURS = 24;
-
-function statsOf(vital: Vital, tallies: Tallies, period?: number): VitalStats | null {
+function statsOf(vital: Vital, tallies: Tallies[], place: number): VitalStats | null {
   const scale = VITAL_SCALE[vital];
-  const tally = tallyAt(tallies, period);
+  const tally = sumTallies(tallies, place);
   return (
     tally && {
       readings: tally.count,
@@ -35,62 +32,43 @@ function statsOf(vital: Vital, tallies: Tallies, period?: number): VitalStats | 
   );
 }
 
-export function vitalTrend(frame: Frame, vital: Vital, summaries: ReadingDays): Trend<VitalStats> {
+export function vitalTrend(
+  frame: Frame,
+  vital: Vital,
+  summaries: (Pick<VitalSummary, 'totals'> | null)[],
+): Trend<VitalStats> {
+  const place = VITALS.indexOf(vital);
   const days = frame.days.map((day, index) => {
-    const tally = summaries[index]?.day;
-    return tally ? { partial: isUnfinished(frame, day), tally } : null;
+    const totals = summaries[index]?.totals;
+    return totals?.[place * TALLY_SIZE] ? { partial: isUnfinished(frame, day), totals } : null;
   });
   return trendOf(frame, days, (all) => {
-    const total: Tallies = [];
-    for (const { tally } of all) addTallies(total, tally);
-    return statsOf(vital, total)!;
+    const totals = all.map((day) => day.totals);
+    return statsOf(vital, totals, place)!;
   });
 }
 
 /** Each hour of the range that has begun. */
-export function vitalHours(frame: Frame, vital: Vital, summaries: ReadingDays) {
+export function vitalHours(frame: Frame, vital: Vital, summaries: (ReadingSummary | null | undefined)[]) {
   const hours: (Span & { stats: VitalStats | null })[] = [];
   frame.days.forEach((day, index) => {
     for (let startAt = day.startAt; startAt < day.endAt && startAt <= frame.now; startAt += HOUR) {
-      const stats = statsOf(vital, summaries[index]?.hours ?? [], (startAt - day.startAt) / HOUR);
+      const stats = statsOf(vital, [summaries[index]?.hours ?? []], (startAt - day.startAt) / HOUR);
       hours.push({ startAt, endAt: Math.min(startAt + HOUR, day.endAt), stats });
     }
   });
   return hours;
 }
 
-/** When the clocks change, the hours since the day began are not those on the clock. */
-function onTheClock({ startAt, endAt }: Span, hours: Tallies): Tallies {
-  if (endAt - startAt === CLOCK_HOURS * HOUR) return hours;
-  const moved: Tallies = [];
-  for (let elapsed = 0; elapsed * TALLY_SIZE < hours.length; elapsed += 1) {
-    const tally = hours.slice(elapsed * TALLY_SIZE, (elapsed + 1) * TALLY_SIZE);
-    addTallies(moved, tally, new Date(startAt + elapsed * HOUR).getHours());
-  }
-  return moved;
-}
-
 /** All the range's readings by the hour on the clock. */
-export function typicalDay(frame: Frame, vital: Vital, summaries: ReadingDays): (VitalStats | null)[] {
-  const totals: Tallies = [];
-  frame.days.forEach((day, index) => addTallies(totals, onTheClock(day, summaries[index]?.hours ?? [])));
-  return Array.from({ length: CLOCK_HOURS }, (_, hour) => statsOf(vital, totals, hour));
-}
+export const typicalDay = (vital: Vital, pooled: ReadingSummary | null): (VitalStats | null)[] =>
+  range(CLOCK_HOURS).map((hour) => pooled && statsOf(vital, [pooled.hours], hour));
 
 /** The readings on each side of the limits, by the rule that raises alerts. */
-export function limitShares(vital: Vital, summaries: ReadingDays, limit: Limit): LimitShares | null {
-  const sideAt = (stored: number) => sideOf(stored / VITAL_SCALE[vital], limit);
-  const counts = { all: 0, low: 0, high: 0 };
-  for (const summary of summaries) {
-    if (!summary) continue;
-    const { count: readings, min, max } = tallyAt(summary.day)!;
-    counts.all += readings;
-    if (!sideAt(min) && !sideAt(max)) continue;
-    summary.histogram.forEach((count, index) => {
-      const side = sideAt(min + index);
-      if (side) counts[side] += count;
-    });
-  }
-  const { all, low, high } = counts;
-  return all > 0 ? { below: low / all, inside: (all - low - high) / all, above: high / all } : null;
+export function limitShares(vital: Vital, { histogram, lowest }: ReadingSummary, limit: Limit): LimitShares {
+  const shareOn = (side: 'low' | 'high' | null) =>
+    sum(histogram, (count, bin) =>
+      sideOf((lowest + bin) / VITAL_SCALE[vital], limit) === side ? count : 0,
+    ) / sum(histogram);
+  return { below: shareOn('low'), inside: shareOn(null), above: shareOn('high') };
 }

@@ -121,7 +121,7 @@ export function sleepFigures(
       .filter((day) => day !== null)
       .map(({ date, partial, minutes, sessions }) => ({ date, partial, minutes, sessions })),
     coverage,
-    latestNight: latestNight(frame, sleeps),
+    latestNight: latestNight(frame, slept),
     diary: sleeps.filter((sleep) => sleep.endAt > diaryStart).map((sleep) => cutSleep(sleep, frame.whole)),
   };
 }

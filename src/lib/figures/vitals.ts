@@ -1,6 +1,6 @@
 import type { Limits } from '../alerts';
 import type { Vital } from '../samples';
-import type { VitalSummary } from '../summaries';
+import type { VitalReadings, VitalSummary } from '../summaries';
 import { coverageOf, spansOfRuns } from './coverage';
 import type { Episode, EpisodeChart } from './episodes';
 import { minutesOf } from './frame';
@@ -38,19 +38,20 @@ export const vitalCoverage = (frame: Frame, summaries: (Pick<VitalSummary, 'trac
 /** All the vitals figures that come from day summaries. */
 export function summaryFigures(
   frame: Frame,
-  summaries: (VitalSummary | null)[],
+  summaries: (Omit<VitalSummary, Vital> | null)[],
+  pooled: VitalReadings,
   limits: Limits,
 ): Omit<VitalsFigures, 'alerts' | 'episodeCharts'> {
   const coverage = vitalCoverage(frame, summaries);
 
   function figuresOf(vital: Vital): VitalTrend {
-    const days = summaries.map((summary) => summary?.[vital]);
-    const trend = vitalTrend(frame, vital, days);
+    const pool = pooled[vital];
+    const trend = vitalTrend(frame, vital, summaries);
     const readings = trend.whole.stats?.readings;
     return {
       ...trend,
-      typicalDay: typicalDay(frame, vital, days),
-      shares: limitShares(vital, days, limits[vital]),
+      typicalDay: typicalDay(vital, pool),
+      shares: pool && limitShares(vital, pool, limits[vital]),
       // One reading stands for one minute, unless two sensors read the same one.
       tracked: readings ? Math.min(coverage.share, readings / minutesOf(frame.lived)) : 0,
     };

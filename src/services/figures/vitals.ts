@@ -10,12 +10,12 @@ import {
   type Frame,
   type VitalsFigures,
 } from '@/lib/figures';
-import { VITALS, type Vital } from '@/lib/samples';
+import type { Vital } from '@/lib/samples';
 import { limitsInForce, readAlerts } from '../alerts';
 import { readSamples } from '../ingest';
 import type { Db } from '../store';
 import { vitalDays } from '../store/tables/summaries';
-import { readSummaries } from '../summaries';
+import { readPooled, readSummaries } from '../summaries';
 
 async function readEpisodes(db: Db, babyId: string, frame: Frame) {
   const alerts = episodesOf(frame, await readAlerts(db, babyId, frame.whole.startAt, frame.whole.endAt));
@@ -34,26 +34,25 @@ export async function readVitalsFigures(db: Db, babyId: string, frame: Frame): P
   const summaries = await readSummaries(
     db,
     vitalDays,
-    [...VITALS, 'tracked', 'positions'],
+    ['totals', 'tracked', 'positions'],
     babyId,
     frame.days,
   );
+  const pooled = await readPooled(db, babyId, frame.days, summaries);
   return {
-    ...summaryFigures(frame, summaries, await limitsInForce(db, babyId)),
+    ...summaryFigures(frame, summaries, pooled, await limitsInForce(db, babyId)),
     ...(await readEpisodes(db, babyId, frame)),
   };
 }
 
-async function readDaysOf(db: Db, babyId: string, vital: Vital, frame: Frame) {
-  const summaries = await readSummaries(db, vitalDays, [vital], babyId, frame.days);
-  return summaries.map((summary) => summary?.[vital]);
-}
-
 export const readVitalTrend = async (db: Db, babyId: string, vital: Vital, frame: Frame) =>
-  vitalTrend(frame, vital, await readDaysOf(db, babyId, vital, frame));
+  vitalTrend(frame, vital, await readSummaries(db, vitalDays, ['totals'], babyId, frame.days));
 
-export const readVitalHours = async (db: Db, babyId: string, vital: Vital, frame: Frame) =>
-  vitalHours(frame, vital, await readDaysOf(db, babyId, vital, frame));
+export async function readVitalHours(db: Db, babyId: string, vital: Vital, frame: Frame) {
+  const summaries = await readSummaries(db, vitalDays, [vital], babyId, frame.days);
+  const days = summaries.map((summary) => summary?.[vital]);
+  return vitalHours(frame, vital, days);
+}
 
 export const readPositionTrend = async (db: Db, babyId: string, frame: Frame) =>
   positionTrend(frame, await readSummaries(db, vitalDays, ['positions'], babyId, frame.days));

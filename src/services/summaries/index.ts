@@ -1,2 +1,3 @@
+export { readPooled } from './months';
 export { readSummaries } from './read';
 export { recutSummaries, summarizeSamples } from './update';

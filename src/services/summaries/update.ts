@@ -8,6 +8,7 @@ import type { Db, Store, Tx } from '../store';
 import { reaching } from '../store/reaching';
 import { stageDays, vitalDays } from '../store/tables/summaries';
 import { daysTouching, isSameSpan, summarizeStored, type SummaryTable } from './days';
+import { poolPastMonths } from './months';
 
 const isDay = (table: SummaryTable, babyId: string, day: Span | SummaryTable) =>
   and(eq(table.babyId, babyId), eq(table.startAt, day.startAt), eq(table.endAt, day.endAt));
@@ -28,10 +29,10 @@ async function insertDay(
 }
 
 async function updateDay({ db }: Tx, babyId: string, day: Span, summary: DaySummary): Promise<void> {
-  const { staged, tracked, positions, heartRate, skinTemp, spo2 } = summary;
+  const { staged, totals, tracked, positions, heartRate, skinTemp, spo2 } = summary;
   await db
     .update(vitalDays)
-    .set({ tracked, positions, heartRate, skinTemp, spo2 })
+    .set({ totals, tracked, positions, heartRate, skinTemp, spo2 })
     .where(isDay(vitalDays, babyId, day));
   await db
     .update(stageDays)
@@ -84,11 +85,15 @@ const newestCutElsewhere = (db: Db) =>
     .orderBy(desc(vitalDays.startAt))
     .limit(1);
 
-/** Rebuilds the summaries that another time zone cut, one day a transaction, so that live packets get their turn. */
+/**
+ * Rebuilds the days that another time zone cut, one a transaction so that live packets get their turn,
+ * and then the months that their days have outgrown.
+ */
 export async function recutSummaries(store: Store): Promise<void> {
   const recutNewest = async (tx: Tx) => {
     const [old] = await newestCutElsewhere(tx.db);
     return old && recutDay(tx, old.babyId, old);
   };
   while (await store.write(recutNewest));
+  await store.write(poolPastMonths);
 }

@@ -26,7 +26,15 @@ const TABLES = {
   growth: ['measurements'],
   feeding: ['feeds'],
   sleep: ['sleeps', 'stage_days'],
-  vitals: ['vital_days', 'alert_rules', 'alert_events', 'acknowledgements', 'samples', 'streams'],
+  vitals: [
+    'vital_days',
+    'vital_months',
+    'alert_rules',
+    'alert_events',
+    'acknowledgements',
+    'samples',
+    'streams',
+  ],
 };
 
 /** What a line says of these sections. A body packet belongs to two. */

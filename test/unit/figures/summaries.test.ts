@@ -92,3 +92,30 @@ it('keep the part of a new day that the old zone had cut into another', async ()
   );
   expect(vitals.heartRate.whole.stats).toMatchObject({ readings: 2, mean: 130 });
 });
+
+it('are pooled by month, and a pool is passed over once a late packet or a new zone has outdated it', async () => {
+  const now = Date.parse('2026-11-05T12:00Z');
+  const { store, babyId, backfill } = await openNursery({ now });
+  const read = (figures) =>
+    store.read((db) =>
+      figures(db, { id: babyId, birthDate: '2026-06-05' }, { from: '2026-08-20', to: '2026-11-05' }, now),
+    );
+  async function pooledWhileRight() {
+    expect(differences(numbersOf(await read(appFigures)), await read(plainNumbers))).toEqual([]);
+    return (await store.driver.query('select readings from vital_months order by startAt', [])).flat();
+  }
+  const hear = (time, ...rates) =>
+    backfill(bodyPackets(Date.parse(time), heartRates(...rates), Date.parse(time) / 60_000));
+
+  for (const time of ['08-02T12:00', '08-31T23:59', '10-25T02:59', '11-02T12:00'])
+    await hear(`2026-${time}`, 95, 140);
+  await recutSummaries(store);
+  expect(await pooledWhileRight()).toEqual([3, 1, 2]);
+  await hear('2026-09-10T08:00', 190);
+  expect(await pooledWhileRight()).toEqual([3, 1, 2]);
+  await recutSummaries(store);
+  setZone('UTC');
+  expect(await pooledWhileRight()).toEqual([3, 2, 2]);
+  await recutSummaries(store);
+  expect(await pooledWhileRight()).toEqual([4, 1, 2]);
+});
