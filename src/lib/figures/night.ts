@@ -31,16 +31,29 @@ const sharedOut = (sleep: SleepRow, share: number): StageMinutes => ({
   remMin: sleep.remMin * share,
 });
 
+/** The stages of some of a sleep's minutes. Where that is most of them, it is quicker to count the others. */
+function countBetween(sleep: SleepRow, stages: string, first: number, until: number): StageMinutes {
+  if (until - first < stages.length / 2) return countStages(stages.slice(first, until));
+  const others = countStages(stages.slice(0, first) + stages.slice(until));
+  return {
+    awakeMin: sleep.awakeMin - others.awakeMin,
+    lightMin: sleep.lightMin - others.lightMin,
+    deepMin: sleep.deepMin - others.deepMin,
+    remMin: sleep.remMin - others.remMin,
+  };
+}
+
 /** The part of a sleep inside a span. Without a hypnogram, its stages are shared out in proportion. */
 export function cutSleep(sleep: SleepRow, span: Span): SleepRow {
   if (sleep.startAt >= span.startAt && sleep.endAt <= span.endAt) return sleep;
   const { startAt, endAt } = overlapOf(sleep, span);
-  const minuteAt = (instant: number) => Math.round((instant - sleep.startAt) / MINUTE);
-  const stages = sleep.stages?.slice(minuteAt(startAt), minuteAt(endAt)) ?? null;
+  const first = Math.round((startAt - sleep.startAt) / MINUTE);
+  const until = Math.round((endAt - sleep.startAt) / MINUTE);
   const { awakeMin, lightMin, deepMin, remMin } =
-    stages === null
+    sleep.stages === null
       ? sharedOut(sleep, (endAt - startAt) / (sleep.endAt - sleep.startAt) || 0)
-      : countStages(stages);
+      : countBetween(sleep, sleep.stages, first, until);
+  const stages = sleep.stages?.slice(first, until) ?? null;
   return { startAt, endAt, score: sleep.score, stages, awakeMin, lightMin, deepMin, remMin };
 }
 

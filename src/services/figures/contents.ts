@@ -1,10 +1,10 @@
-import { and, between, count, eq, max } from 'drizzle-orm';
+import { and, between, count, eq, max, type SQL } from 'drizzle-orm';
 import type { Day, Span } from '@/lib/days';
 import { begunOn, reachingInto, vitalCoverage, type Frame } from '@/lib/figures';
 import { feeds, measurements, sleeps } from '@/lib/records';
 import { readAlerts } from '../alerts';
 import type { Db } from '../store';
-import { selectValues } from '../store/selectValues';
+import { selectColumns } from '../store/selectColumns';
 import { vitalDays } from '../store/tables/summaries';
 import { readSummaries } from '../summaries';
 import { feedsBegunIn, sleepsReaching } from './sessions';
@@ -17,9 +17,15 @@ export interface RangeContents {
   vitals: { tracked: number; alerts: number } | null;
 }
 
-const SPAN = ['startAt', 'endAt'] as const;
+async function readSpans(
+  db: Db,
+  table: typeof feeds | typeof sleeps,
+  where: SQL | undefined,
+): Promise<Span[]> {
+  const columns = await selectColumns(db, table, ['startAt', 'endAt'], where);
+  return columns.startAt.map((startAt, row) => ({ startAt, endAt: columns.endAt[row]! }));
+}
 
-const asSpan = (row: readonly [number, number]): Span => ({ startAt: row[0], endAt: row[1] });
 const daysWithAny = (days: Span[][]) => days.filter((spans) => spans.length > 0).length;
 
 export async function readRangeContents(db: Db, babyId: string, frame: Frame): Promise<RangeContents> {
@@ -28,8 +34,8 @@ export async function readRangeContents(db: Db, babyId: string, frame: Frame): P
     .select({ entries: count(), latest: max(measurements.date) })
     .from(measurements)
     .where(and(eq(measurements.babyId, babyId), between(measurements.date, whole.from, whole.to)));
-  const fed = (await selectValues(db, feeds, SPAN, feedsBegunIn(babyId, whole))).map(asSpan);
-  const slept = (await selectValues(db, sleeps, SPAN, sleepsReaching(babyId, whole))).map(asSpan);
+  const fed = await readSpans(db, feeds, feedsBegunIn(babyId, whole));
+  const slept = await readSpans(db, sleeps, sleepsReaching(babyId, whole));
   const coverage = vitalCoverage(frame, await readSummaries(db, vitalDays, ['tracked'], babyId, days));
   const alerts = (await readAlerts(db, babyId, whole.startAt, whole.endAt)).length;
   return {

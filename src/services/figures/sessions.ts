@@ -12,7 +12,7 @@ import {
 import { feeds, sleeps } from '@/lib/records';
 import type { Db } from '../store';
 import { reaching } from '../store/reaching';
-import { selectValues } from '../store/selectValues';
+import { selectColumns } from '../store/selectColumns';
 import { stageDays } from '../store/tables/summaries';
 import { readSummaries } from '../summaries';
 
@@ -22,40 +22,40 @@ export const feedsBegunIn = (babyId: string, { startAt, endAt }: Span) =>
 export const sleepsReaching = (babyId: string, span: Span) => reaching(sleeps, babyId, span);
 
 async function readFeedRows(db: Db, babyId: string, span: Span): Promise<FeedRow[]> {
-  const rows = await selectValues(
+  const columns = await selectColumns(
     db,
     feeds,
     ['startAt', 'endAt', 'ongoing', 'source', 'suckedMl', 'avgFlowMlMin', 'liquidTempC', 'score'],
     feedsBegunIn(babyId, span),
   );
-  return rows.map((row) => ({
-    startAt: row[0],
-    endAt: row[1],
-    ongoing: row[2] === 1,
-    source: row[3],
-    suckedMl: row[4],
-    avgFlowMlMin: row[5],
-    liquidTempC: row[6],
-    score: row[7],
+  return columns.startAt.map((startAt, row) => ({
+    startAt,
+    endAt: columns.endAt[row]!,
+    ongoing: columns.ongoing[row]!,
+    source: columns.source[row]!,
+    suckedMl: columns.suckedMl[row] ?? null,
+    avgFlowMlMin: columns.avgFlowMlMin[row] ?? null,
+    liquidTempC: columns.liquidTempC[row] ?? null,
+    score: columns.score[row] ?? null,
   }));
 }
 
 async function readSleepRows(db: Db, babyId: string, span: Span): Promise<SleepRow[]> {
-  const rows = await selectValues(
+  const columns = await selectColumns(
     db,
     sleeps,
     ['startAt', 'endAt', 'score', 'stages', 'awakeMin', 'lightMin', 'deepMin', 'remMin'],
     sleepsReaching(babyId, span),
   );
-  return rows.map((row) => ({
-    startAt: row[0],
-    endAt: row[1],
-    score: row[2],
-    stages: row[3],
-    awakeMin: row[4],
-    lightMin: row[5],
-    deepMin: row[6],
-    remMin: row[7],
+  return columns.startAt.map((startAt, row) => ({
+    startAt,
+    endAt: columns.endAt[row]!,
+    score: columns.score[row]!,
+    stages: columns.stages[row] ?? null,
+    awakeMin: columns.awakeMin[row]!,
+    lightMin: columns.lightMin[row]!,
+    deepMin: columns.deepMin[row]!,
+    remMin: columns.remMin[row]!,
   }));
 }
 

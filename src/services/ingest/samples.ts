@@ -2,7 +2,7 @@ import { and, between, desc, eq, gte, inArray, lt, sql, type SQL } from 'drizzle
 import { SECOND } from '@/lib/days';
 import type { Sample } from '@/lib/samples';
 import type { Db, Tx } from '../store';
-import { selectValues } from '../store/selectValues';
+import { selectColumns } from '../store/selectColumns';
 import { samples, streams } from '../store/tables/samples';
 import { findStream, type Stream } from './streams';
 
@@ -11,15 +11,15 @@ const BLOCK_SIZE = 60;
 const FIELDS = ['seq', 'ts', 'heartRate', 'skinTemp', 'spo2', 'position', 'stage'] as const;
 
 async function selectSamples(db: Db, condition: SQL | undefined): Promise<Sample[]> {
-  const rows = await selectValues(db, samples, FIELDS, condition, ['ts', 'seq']);
-  return rows.map((row) => ({
-    seq: row[0],
-    ts: row[1],
-    heartRate: row[2],
-    skinTemp: row[3],
-    spo2: row[4],
-    position: row[5],
-    stage: row[6],
+  const columns = await selectColumns(db, samples, FIELDS, condition, ['ts', 'seq']);
+  return columns.seq.map((seq, row) => ({
+    seq,
+    ts: columns.ts[row]!,
+    heartRate: columns.heartRate[row] ?? null,
+    skinTemp: columns.skinTemp[row] ?? null,
+    spo2: columns.spo2[row] ?? null,
+    position: columns.position[row] ?? null,
+    stage: columns.stage[row] ?? null,
   }));
 }
 

@@ -4,13 +4,17 @@ import type { DaySpan } from '@/lib/figures/types';
 import type { DaySummary } from '@/lib/summaries';
 import type { Db } from '../store';
 import { reaching } from '../store/reaching';
-import { selectValues } from '../store/selectValues';
+import { selectColumns } from '../store/selectColumns';
 import { summarizeStored, type SummaryTable } from './days';
 
-function parseFields<Field extends keyof DaySummary>(fields: readonly Field[], json: unknown[]) {
-  const summary = {} as Pick<DaySummary, Field>;
-  fields.forEach((field, index) => (summary[field] = JSON.parse(String(json[index]))));
-  return summary;
+function summaryAt<Field extends keyof DaySummary>(
+  columns: Record<Field, unknown[]>,
+  fields: readonly Field[],
+  row: number,
+) {
+  const summary: Partial<Record<Field, unknown>> = {};
+  for (const field of fields) summary[field] = columns[field][row];
+  return summary as Pick<DaySummary, Field>;
 }
 
 /**
@@ -24,18 +28,18 @@ export async function readSummaries<
   const dayAt = new Map(days.map((day, index) => [day.startAt, index]));
   const summaries = days.map((): Pick<DaySummary, Field> | null => null);
   const cutElsewhere: Span[] = [];
-  const rows = await selectValues(
+  const columns = await selectColumns(
     db,
     table,
     ['startAt', 'endAt', ...fields],
     reaching(table, babyId, spanOfDays(days)),
   );
-  for (const row of rows) {
-    const span = { startAt: Number(row[0]), endAt: Number(row[1]) };
-    const index = dayAt.get(span.startAt) ?? -1;
-    if (days[index]?.endAt === span.endAt) summaries[index] = parseFields(fields, row.slice(2));
-    else cutElsewhere.push(span);
-  }
+  columns.startAt.forEach((startAt, row) => {
+    const endAt = columns.endAt[row]!;
+    const index = dayAt.get(startAt) ?? -1;
+    if (days[index]?.endAt === endAt) summaries[index] = summaryAt<Field>(columns, fields, row);
+    else cutElsewhere.push({ startAt, endAt });
+  });
   if (cutElsewhere.length === 0) return summaries;
   for (const [index, day] of days.entries()) {
     if (cutElsewhere.some((row) => overlaps(row, day)))

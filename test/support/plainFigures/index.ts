@@ -1,5 +1,5 @@
 // A second way to the report's numbers, from raw rows and date-fns: the tests' oracle and the benchmark's yardstick.
-import { and, between, eq, gt, gte, lt } from 'drizzle-orm';
+import { and, between, eq, gt, gte, lt, sql } from 'drizzle-orm';
 import { frameOf } from '@/lib/figures';
 import { growthPoints, MEASURES } from '@/lib/growth';
 import { feeds, measurements, sleeps } from '@/lib/records';
@@ -11,13 +11,27 @@ import {
   readSleepFigures,
   readVitalsFigures,
 } from '@/services/figures';
-import { readSamples } from '@/services/ingest';
 import { groupByDay, periodsOf } from './periods';
 import { plainFeeding, plainSleep } from './sessions';
 import { plainVitals } from './vitals';
 
 const alertNumbers = ({ metric, startAt, extreme, limit }) => ({ metric, startAt, extreme, limit });
 const growthNumbers = ({ date, value, z, percentile, gain }) => ({ date, value, z, percentile, gain });
+
+/** Straight from the driver. Drizzle's mapping would make this side slow for a reason that is beside the point. */
+async function rawSamples(db, baby, { startAt, endAt }) {
+  const rows = await db.values(sql`
+    select ts, heartRate, skinTemp, spo2, position, stage from samples join streams using (sensorKey)
+    where babyId = ${baby.id} and ts >= ${startAt / 1000} and ts < ${endAt / 1000} order by ts`);
+  return rows.map((row) => ({
+    ts: row[0],
+    heartRate: row[1],
+    skinTemp: row[2],
+    spo2: row[3],
+    position: row[4],
+    stage: row[5],
+  }));
+}
 
 export async function plainNumbers(db, baby, range, now) {
   const frame = frameOf(baby, range, now);
@@ -27,7 +41,7 @@ export async function plainNumbers(db, baby, range, now) {
       .select()
       .from(table)
       .where(and(eq(table.babyId, baby.id), ...conditions));
-  const samples = await readSamples(db, baby.id, startAt, endAt);
+  const samples = await rawSamples(db, baby, frame.whole);
   const samplesByDay = groupByDay(samples, (sample) => sample.ts * 1000);
   const measured = await rowsOf(measurements, between(measurements.date, range.from, range.to));
   return {
