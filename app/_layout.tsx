@@ -2,6 +2,7 @@ import { missingSettings } from '@adapters/cloud';
 import { Stack } from 'expo-router';
 import { MissingSettingsScreen } from '@/components/auth/MissingSettingsScreen';
 import { CrashBoundary, UiProviders } from '@/components/shared';
+import { ArrivalProvider } from '@/context/arrival';
 import { CloudProvider } from '@/context/cloud';
 import { SessionProvider, useSession } from '@/context/session';
 
@@ -10,11 +11,7 @@ export const unstable_settings = { screenErrorBoundary: CrashBoundary };
 function Routes() {
   const signedIn = useSession().identity !== null;
   return (
-    // "lastUnhandled" keeps a link that was opened while signed out, and follows it after sign-in.
-    <Stack
-      screenOptions={{ headerShown: false, animation: 'fade' }}
-      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-    >
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
       <Stack.Protected guard={signedIn}>
         <Stack.Screen name="(app)" />
       </Stack.Protected>
@@ -33,7 +30,9 @@ export default function RootLayout() {
       ) : (
         <CloudProvider>
           <SessionProvider>
-            <Routes />
+            <ArrivalProvider>
+              <Routes />
+            </ArrivalProvider>
           </SessionProvider>
         </CloudProvider>
       )}

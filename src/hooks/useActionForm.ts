@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { failureMessage } from '@/lib/failure';
@@ -10,7 +11,14 @@ export function useActionForm<Typed extends FieldValues, Checked>(
   action: (values: Checked) => Promise<unknown>,
 ) {
   const form = useForm<Typed, unknown, Checked>({ resolver: zodResolver(shape), defaultValues });
-  const { isSubmitting: busy, isDirty: dirty, errors } = form.formState;
+  const { isSubmitting: busy, isDirty: dirty, isSubmitted, errors } = form.formState;
+
+  // Left alone, the form checks only the field that changed, and an error that it caused in another stays up.
+  const { watch, trigger } = form;
+  useEffect(() => {
+    if (isSubmitted) return watch((_, { type }) => type === 'change' && trigger()).unsubscribe;
+  }, [isSubmitted, watch, trigger]);
+
   const fail = (error: unknown) => form.setError('root', { message: failureMessage(error) });
   const run = form.handleSubmit((values) => action(values).catch(fail));
   const submit = () => {

@@ -45,9 +45,13 @@ export type BabyDetails = z.output<ReturnType<typeof babyDetailsForm>>;
 export const newBabyForm = (today: Day, format: Format) =>
   babyDetailsForm(today)
     .safeExtend({ measures: typedMeasuresShape })
-    .transform(({ measures, ...baby }, check) => ({
-      details: baby,
-      atBirth: checkMeasures(measures, { format, baby, date: baby.birthDate }, check),
-    }));
+    .transform(({ measures, ...baby }, check) => {
+      const atBirth = checkMeasures(measures, { format, baby, date: baby.birthDate }, check);
+      // A premature baby's true size reads as a slip until there is a due date.
+      if (!baby.dueDate && check.issues.some(({ message }) => message === t('growth.form.tooLow'))) {
+        check.addIssue({ code: 'custom', path: ['dueDate'], message: t('account.baby.bornEarly') });
+      }
+      return { details: baby, atBirth };
+    });
 
 export type NewBaby = z.output<ReturnType<typeof newBabyForm>>;

@@ -5,7 +5,6 @@ import {
   addBaby,
   createFamily,
   database,
-  eventually,
   find,
   membersOf,
   raiseAlert,
@@ -13,6 +12,7 @@ import {
   signUp,
   writeBaby,
 } from '../support/cloudFamily';
+import { eventually } from '../support/eventually';
 
 async function expectNothingOfBaby(babyId) {
   expect(await read(`babies/${babyId}`)).toBeUndefined();

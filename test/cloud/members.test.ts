@@ -1,4 +1,4 @@
-import { doc, getDocFromServer } from 'firebase/firestore';
+import { doc, getDocFromServer, getFirestore } from 'firebase/firestore';
 import { HOUR } from '@/lib/days';
 import { isInviteCode } from '@/lib/invites';
 import { parseEntry } from '@/lib/records/cloud';
@@ -9,17 +9,18 @@ import {
   codeOf,
   createFamily,
   database,
-  eventually,
   find,
   membersOf,
   raiseAlert,
   read,
   signUp,
 } from '../support/cloudFamily';
+import { eventually } from '../support/eventually';
 
 const { admitParent } = require('../../functions/src/admission');
 
-const readBabyAs = ({ cloud }, babyId) => getDocFromServer(doc(cloud.firestore, `babies/${babyId}`));
+const readBabyAs = ({ cloud }, babyId) =>
+  getDocFromServer(doc(getFirestore(cloud.auth.app), `babies/${babyId}`));
 
 test('a new baby gets its parent and one code, also when the trigger repeats', async () => {
   const anna = await signUp('Anna');

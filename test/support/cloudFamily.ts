@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as pause } from 'node:timers/promises';
 import { deleteApp, getApps } from 'firebase/app';
 import { createUserWithEmailAndPassword } from 'firebase/auth';
-import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc, getFirestore, serverTimestamp, setDoc } from 'firebase/firestore';
 import { callServer } from '@/services/cloud/callServer';
 import { connectEmulators } from '../../dev/connectEmulators';
 import { loadRules } from '../../dev/emulators';
 import { PROJECT_ID } from '../../dev/emulatorSettings';
 import { DEMO_PASSWORD } from '../../dev/logins';
 import { asServer } from './asServer';
+import { eventually } from './eventually';
 
 /** Firestore as the functions see it, in the project where they run. */
 export const database = asServer(PROJECT_ID);
@@ -21,17 +21,6 @@ export const read = async (path) => (await database.doc(path).get()).data();
 export const find = async (collection, field, value) =>
   (await database.collection(collection).where(field, '==', value).get()).docs.map((each) => each.data());
 
-/** Repeats a check until a trigger has made it pass. */
-export async function eventually(check, giveUpAt = Date.now() + 40_000) {
-  try {
-    return await check();
-  } catch (error) {
-    if (Date.now() > giveUpAt) throw error;
-    await pause(100);
-    return eventually(check, giveUpAt);
-  }
-}
-
 /** A new account that writes through the real rules and calls the real functions. */
 export async function signUp(displayName) {
   const email = `${randomUUID()}@example.com`;
@@ -39,7 +28,11 @@ export async function signUp(displayName) {
   const { user } = await createUserWithEmailAndPassword(cloud.auth, email, DEMO_PASSWORD);
   const write = (path, fields) => {
     const envelope = { ownerId: user.uid, updatedAt: Date.now(), syncedAt: serverTimestamp(), happenedAt: 0 };
-    return setDoc(doc(cloud.firestore, path), { id: path.split('/').at(-1), ...envelope, ...fields });
+    return setDoc(doc(getFirestore(cloud.auth.app), path), {
+      id: path.split('/').at(-1),
+      ...envelope,
+      ...fields,
+    });
   };
   const rename = (name) =>
     write(`users/${user.uid}`, {

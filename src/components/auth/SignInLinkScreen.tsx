@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useState } from 'react';
 import { Button, Card, FormError, FormTextField, useToast } from '@/components/shared';
 import { useCloud } from '@/context/cloud';
 import { useActionForm } from '@/hooks/useActionForm';
@@ -14,19 +14,22 @@ import { SendLinkButton } from './SendLinkButton';
 export function SignInLinkScreen() {
   const { auth } = useCloud();
   const toast = useToast();
-  const opened = useOpenedLink();
+  const [opened, setOpened] = useState(false);
   const form = useActionForm(linkSignInForm, { email: '', link: '' }, ({ email, link }) =>
     signInWithLink(auth, email, link),
   );
 
   // The address is never taken from the link, or a stranger's link could sign a parent in to their account.
-  const fillIn = useEffectEvent((email: string | null) => {
-    form.reset({ email: email ?? '', link: opened ?? '' });
-    if (email && opened) form.submit();
-  });
+  const { setValue } = form;
   useEffect(() => {
-    void linkSentTo().then((email) => fillIn(email));
-  }, [opened]);
+    void linkSentTo().then((email) => email && setValue('email', email));
+  }, [setValue]);
+
+  useOpenedLink('signIn', async (link) => {
+    setOpened(true);
+    setValue('link', link);
+    if (await linkSentTo()) form.submit();
+  });
 
   async function resend() {
     form.clearErrors();
@@ -34,6 +37,7 @@ export function SignInLinkScreen() {
     const { email } = emailForm.parse(form.getValues());
     await sendSignInLink(auth, email);
     form.reset({ email, link: '' });
+    setOpened(false);
     toast(t('account.link.resent', { email }));
   }
 

@@ -2,7 +2,15 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { MeasureFields } from '@/components/growth/MeasureFields';
-import { Button, Card, FormError, HeaderCard, Screen, SectionTitle } from '@/components/shared';
+import {
+  Button,
+  Card,
+  FormError,
+  HeaderCard,
+  Screen,
+  SectionTitle,
+  useLeaveGuard,
+} from '@/components/shared';
 import { useStore } from '@/context/account';
 import { useActionForm } from '@/hooks/useActionForm';
 import { useFormat } from '@/hooks/useFormat';
@@ -19,7 +27,7 @@ interface Props {
   header: ReactNode;
   /** Stays in view below the main button. */
   otherWay?: ReactNode;
-  onAdded: (babyId: string) => void;
+  onAdded: () => void;
 }
 
 export function BabySetupScreen({ header, otherWay, onAdded, children }: PropsWithChildren<Props>) {
@@ -28,8 +36,9 @@ export function BabySetupScreen({ header, otherWay, onAdded, children }: PropsWi
   const [id] = useState(() => randomUUID());
   const form = useActionForm(newBabyForm(useToday(), useFormat()), BLANK, async (baby) => {
     await store.write((tx) => addBaby(tx, id, baby));
-    onAdded(id);
+    onAdded();
   });
+  useLeaveGuard(form.dirty && !form.busy && !form.formState.isSubmitSuccessful);
   const { control } = form;
   const [birthDate, sex, dueDate] = useWatch({ control, name: ['birthDate', 'sex', 'dueDate'] });
 

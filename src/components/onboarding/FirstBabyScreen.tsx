@@ -9,7 +9,7 @@ import { t } from '@/locales';
 import { SetupSteps } from './SetupSteps';
 import { SignOutLink } from './SignOutLink';
 
-export function FirstBabyScreen({ onAdded }: { onAdded: (babyId: string) => void }) {
+export function FirstBabyScreen({ onAdded }: { onAdded: () => void }) {
   const [joining, setJoining] = useState(false);
   return (
     <AppFrame>

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { UserContext } from '@/context/account';
+import { useArrival } from '@/context/arrival';
 import { BabyContext } from '@/context/baby';
 import { useSession } from '@/context/session';
-import { useSync } from '@/context/sync';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import type { Identity } from '@/services/auth/identity';
 import { readShownBaby } from '@/services/family/babies';
@@ -19,30 +19,35 @@ import { FetchingScreen, OpeningScreen } from './WaitingScreens';
  */
 export function FirstRunGate({ identity, children }: PropsWithChildren<{ identity: Identity }>) {
   const { isNewAccount } = useSession();
-  const { offline } = useSync();
-  const [addedId, setAddedId] = useState<string>();
+  const { takeRoute } = useArrival();
+  const babyAdded = useRef(false);
   const { data, error, refetch } = useStoreQuery(['account'], async (db) => ({
     user: await findRecord(db, 'user', identity.id),
     baby: await readShownBaby(db),
     known: await accountKnown.read(db),
   }));
+  const ready = Boolean(data?.user?.disclaimerAcceptedAt && data.baby);
 
-  const needsPairing = addedId !== undefined && addedId === data?.baby?.id;
   useEffect(() => {
-    if (!needsPairing) return;
-    router.push('/pairing?first=1');
-    return () => setAddedId(undefined);
-  }, [needsPairing]);
+    if (!ready) return;
+    const asked = takeRoute();
+    const route = babyAdded.current ? '/pairing?first=1' : asked;
+    babyAdded.current = false;
+    if (route) router.push(route);
+  }, [ready, takeRoute]);
 
   if (!data) return <OpeningScreen error={error} onRetry={refetch} />;
   const { user, baby, known } = data;
-  const accepted = user?.disclaimerAcceptedAt != null;
   // On a new phone, what is missing here may only be on its way.
-  if (!(accepted && baby) && !known && !isNewAccount) return <FetchingScreen offline={offline} />;
-  if (!accepted) return <NoticeScreen identity={identity} />;
+  if (!ready && !known && !isNewAccount) return <FetchingScreen />;
+  if (!user?.disclaimerAcceptedAt) return <NoticeScreen identity={identity} />;
   return (
     <UserContext value={user}>
-      {baby ? <BabyContext value={baby}>{children}</BabyContext> : <FirstBabyScreen onAdded={setAddedId} />}
+      {baby ? (
+        <BabyContext value={baby}>{children}</BabyContext>
+      ) : (
+        <FirstBabyScreen onAdded={() => (babyAdded.current = true)} />
+      )}
     </UserContext>
   );
 }

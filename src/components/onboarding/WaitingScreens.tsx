@@ -2,6 +2,7 @@ import { reloadAppAsync } from 'expo';
 import type { PropsWithChildren } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Column, ErrorState, Mark, Screen, Spinner, Text } from '@/components/shared';
+import { useSync } from '@/context/sync';
 import { failureMessage } from '@/lib/failure';
 import { t } from '@/locales';
 import { space } from '@/theme';
@@ -36,7 +37,8 @@ export function OpeningScreen({ error, onRetry }: { error: Error | null; onRetry
   );
 }
 
-export function FetchingScreen({ offline }: { offline: boolean }) {
+export function FetchingScreen() {
+  const { offline } = useSync();
   return (
     <Screen footer={<SignOutLink />}>
       <Middle>

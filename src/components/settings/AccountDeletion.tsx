@@ -1,4 +1,3 @@
-import { usePathname } from 'expo-router';
 import { createContext, useState, type PropsWithChildren } from 'react';
 import { Portal } from 'react-native-paper';
 import { QueryView, Sheet, Text } from '@/components/shared';
@@ -6,7 +5,6 @@ import { useRequired } from '@/context/required';
 import { useBabies } from '@/hooks/useFamily';
 import { useOpenedLink } from '@/hooks/useOpenedLink';
 import { t } from '@/locales';
-import { LINK_ROUTES } from '@/services/auth/linkAddresses';
 import type { Identity } from '@/services/auth/identity';
 import { DeleteAccountForm } from './DeleteAccountForm';
 import { DeleteBabyForm } from './DeleteBabyForm';
@@ -42,12 +40,11 @@ function Steps({ identity, openedLink }: { identity: Identity; openedLink: strin
 /** Leads through deleting an account. It sits above the screens, which end with the owner's last baby. */
 export function AccountDeletion({ identity, children }: PropsWithChildren<{ identity: Identity }>) {
   const [open, setOpen] = useState(false);
-  const [dismissedLink, setDismissedLink] = useState<string | null>(null);
-  const link = useOpenedLink();
-  const openedLink = usePathname() === LINK_ROUTES.deleteAccount && link !== dismissedLink ? link : null;
+  const [openedLink, setOpenedLink] = useState<string | null>(null);
+  useOpenedLink('deleteAccount', setOpenedLink);
   const close = () => {
     setOpen(false);
-    setDismissedLink(link);
+    setOpenedLink(null);
   };
 
   return (

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { ListRow, RowGroup, SectionTitle, Sheet, Spinner } from '@/components/shared';
+import { useStore } from '@/context/account';
 import { useBaby } from '@/context/baby';
 import { useSession } from '@/context/session';
 import { useFamilyActions, useOwnsBaby } from '@/hooks/useFamily';
-import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { t } from '@/locales';
 import { countQueued } from '@/services/store';
 import { useAccountDeletion } from './AccountDeletion';
@@ -11,16 +11,16 @@ import { DeleteBabyForm } from './DeleteBabyForm';
 import { useConfirmedAction } from './useConfirmedAction';
 
 function SignOutRow() {
-  const queued = useStoreQuery(['queued'], countQueued).data;
-  const message = t('settings.signOut.message');
-  const { ask } = useConfirmedAction(
-    {
+  const store = useStore();
+  const signOut = useConfirmedAction(useSession().signOut);
+  async function ask() {
+    const message = t('settings.signOut.message');
+    await signOut.ask({
       title: t('settings.signOut.title'),
-      message: queued ? t('settings.signOut.unsynced', { message }) : message,
+      message: (await store.read(countQueued)) ? t('settings.signOut.unsynced', { message }) : message,
       confirmLabel: t('account.signOut'),
-    },
-    useSession().signOut,
-  );
+    });
+  }
   return (
     <ListRow icon="logout" title={t('account.signOut')} detail={t('settings.signOut.detail')} onPress={ask} />
   );
@@ -29,21 +29,20 @@ function SignOutRow() {
 function LeaveRow() {
   const { id, name } = useBaby();
   const { leave } = useFamilyActions();
-  const { ask, busy } = useConfirmedAction(
-    {
+  const leaving = useConfirmedAction(() => leave(id));
+  const ask = () =>
+    leaving.ask({
       title: t('settings.leave.title', { name }),
       message: t('settings.leave.message'),
       confirmLabel: t('settings.leave.confirm'),
-    },
-    () => leave(id),
-  );
+    });
   return (
     <ListRow
       icon="account-minus-outline"
       tone="alert"
       title={t('settings.leave.row', { name })}
       detail={t('settings.leave.detail')}
-      right={busy && <Spinner />}
+      right={leaving.busy && <Spinner />}
       onPress={ask}
     />
   );

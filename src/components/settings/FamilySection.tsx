@@ -16,14 +16,15 @@ function RemoveButton({ member }: { member: Membership }) {
   const { removeMember } = useFamilyActions();
   const toast = useToast();
   const names = { name: member.displayName, baby: useBaby().name };
-  const removal = useConfirmedAction(
-    {
+  const removal = useConfirmedAction(() =>
+    removeMember(member).then(() => toast(t('settings.family.removed', names))),
+  );
+  const ask = () =>
+    removal.ask({
       title: t('settings.family.removeTitle', names),
       message: t('settings.family.removeMessage', names),
       confirmLabel: t('settings.family.remove'),
-    },
-    () => removeMember(member).then(() => toast(t('settings.family.removed', names))),
-  );
+    });
   return (
     <Button
       small
@@ -32,7 +33,7 @@ function RemoveButton({ member }: { member: Membership }) {
       label={t('settings.family.remove')}
       accessibilityLabel={t('settings.family.removeSpoken', names)}
       loading={removal.busy}
-      onPress={removal.ask}
+      onPress={ask}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { ActionCodeOperation, parseActionCodeURL, type ActionCodeURL, type Auth } from 'firebase/auth';
+import { ActionCodeOperation, parseActionCodeURL, type ActionCodeURL } from 'firebase/auth';
 import { Refusal } from '@/lib/refusal';
 import { t } from '@/locales';
 
@@ -22,19 +22,11 @@ export function findLink(pasted: string): string {
   return link;
 }
 
-/** What a route receives when a link opens it. */
-export type LinkParams = { apiKey?: string; oobCode?: string };
-
-const linkQuery = (apiKey: string, oobCode: string) =>
-  new URLSearchParams({ mode: 'signIn', apiKey, oobCode });
-
-export const linkFromParams = (auth: Auth, { apiKey, oobCode }: LinkParams): string | null =>
-  apiKey && oobCode ? `https://${auth.config.authDomain}/__/auth/action?${linkQuery(apiKey, oobCode)}` : null;
-
-/** A phone hands the app Firebase's own address. This gives the route to which a browser would be sent on. */
+/** The route that an emailed link is meant for, or null for any other address. */
 export function routeForLink(url: string): string | null {
   const link = parseLink(url);
   if (!link) return null;
-  const route = Object.values(LINK_ROUTES).find((path) => link.continueUrl?.endsWith(path));
-  return `${route ?? LINK_ROUTES.signIn}?${linkQuery(link.apiKey, link.code)}`;
+  // A phone gets Firebase's own address with the route inside it. A browser has been sent on to the route.
+  const target = link.continueUrl ?? url.replace(/\?.*/, '');
+  return target.endsWith(LINK_ROUTES.deleteAccount) ? LINK_ROUTES.deleteAccount : LINK_ROUTES.signIn;
 }

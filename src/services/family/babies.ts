@@ -1,10 +1,12 @@
-import { and, eq, lt, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { BabyDetails, NewBaby } from '@/lib/babyForm';
+import type { Day } from '@/lib/days';
 import { hasMeasures } from '@/lib/growth/form';
 import { babies, measurements, type Baby } from '@/lib/records';
 import { Refusal } from '@/lib/refusal';
 import { t } from '@/locales';
+import { rescoreFeeds } from '../ingest';
 import { preference, saveRecord, type Db, type Tx } from '../store';
 
 const shownBaby = preference('shownBaby', z.string());
@@ -34,19 +36,20 @@ export async function addBaby(tx: Tx, id: string, { details, atBirth }: NewBaby)
   await showBaby(tx, id);
 }
 
-/** When the birth date is corrected, what the parent measured at birth moves with it. */
-export async function editBaby(tx: Tx, baby: Baby, details: BabyDetails): Promise<void> {
-  const { date, babyId } = measurements;
-  const affected = await tx.db
-    .select()
-    .from(measurements)
-    .where(and(eq(babyId, baby.id), or(eq(date, baby.birthDate), lt(date, details.birthDate))));
-  for (const measurement of details.birthDate === baby.birthDate ? [] : affected) {
+/** What the parent measured at birth moves with a corrected birth date. Nothing may be left before it. */
+async function moveBirth(tx: Tx, baby: Baby, birthDate: Day): Promise<void> {
+  for (const measurement of await tx.db.select().from(measurements).where(eq(measurements.babyId, baby.id))) {
     if (measurement.date === baby.birthDate && measurement.ownerId === tx.userId) {
-      await saveRecord(tx, 'measurement', { ...measurement, date: details.birthDate });
-    } else if (measurement.date < details.birthDate) {
+      await saveRecord(tx, 'measurement', { ...measurement, date: birthDate });
+    } else if (measurement.date < birthDate) {
       throw new Refusal(t('account.baby.birthAfterEntries'));
     }
   }
-  await saveRecord(tx, 'baby', { ...baby, ...details });
+}
+
+export async function editBaby(tx: Tx, before: Baby, details: BabyDetails): Promise<void> {
+  const baby = await saveRecord(tx, 'baby', { ...before, ...details });
+  if (baby.birthDate === before.birthDate) return;
+  await moveBirth(tx, before, baby.birthDate);
+  await rescoreFeeds(tx, baby);
 }
