@@ -7,6 +7,7 @@ export * from './night';
 export * from './positions';
 export * from './readings';
 export * from './sleep';
+export type { SleepRow } from './sleepParts';
 export { keyFigure, valuesOf } from './trend';
 export * from './types';
 export * from './vitals';

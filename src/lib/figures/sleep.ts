@@ -3,7 +3,8 @@ import type { Stage } from '../samples';
 import type { StageSummary } from '../summaries';
 import { coverageOf, isFullDay, spansOfRuns } from './coverage';
 import { minutesOf, reachingInto, spanOfDays } from './frame';
-import { cutSleep, latestNight, stageTotals, type Night, type SleepRow } from './night';
+import { latestNight, type Night } from './night';
+import { cutSleep, dayParts, stageTotals, type SleepRow } from './sleepParts';
 import { extremesOf, isUnfinished, ratioOf, totalOf, trendOf } from './trend';
 import type { Coverage, DaySpan, Extremes, Frame, Trend } from './types';
 
@@ -43,7 +44,7 @@ export interface SleepFigures extends Trend<SleepStats> {
 }
 
 /** A session's minutes are split at midnight. Its count, length and score go to the day on which it began. */
-function sumDay(day: DaySpan, partial: boolean, sleeps: SleepRow[]) {
+function sumDay(day: DaySpan, partial: boolean, sleeps: SleepRow[], parts: SleepRow[]) {
   const sum = {
     date: day.day,
     partial,
@@ -56,16 +57,14 @@ function sumDay(day: DaySpan, partial: boolean, sleeps: SleepRow[]) {
     longest: 0,
     score: 0,
   };
-  // Where two sensors' sessions overlap, each minute still counts once.
-  const uncounted = { startAt: day.startAt, endAt: day.endAt };
-  for (const sleep of sleeps) {
-    const part = cutSleep(sleep, uncounted);
-    uncounted.startAt = part.endAt;
+  for (const part of parts) {
     sum.minutes += minutesOf(part);
     sum.awakeMin += part.awakeMin;
     sum.lightMin += part.lightMin;
     sum.deepMin += part.deepMin;
     sum.remMin += part.remMin;
+  }
+  for (const sleep of sleeps) {
     if (sleep.startAt < day.startAt) continue;
     sum.sessions += 1;
     sum.score += sleep.score;
@@ -105,13 +104,14 @@ export function sleepFigures(
   summaries: (StageSummary | null)[],
 ): SleepFigures {
   const slept = reachingInto(frame.days, sleeps);
+  const parts = dayParts(frame.days, sleeps);
   const coverage = coverageOf(
     frame,
     frame.days.map((day, index) => trackedOn(day, slept[index]!, summaries[index])),
   );
   const days = frame.days.map((day, index) => {
     const partial = isUnfinished(frame, day) || !isFullDay(day, coverage.dayMinutes[index]!);
-    return slept[index]!.length > 0 ? sumDay(day, partial, slept[index]!) : null;
+    return slept[index]!.length > 0 ? sumDay(day, partial, slept[index]!, parts[index]!) : null;
   });
   const diaryStart = spanOfDays(frame.diary).startAt;
   return {

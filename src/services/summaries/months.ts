@@ -9,7 +9,7 @@ import { VITALS } from '@/lib/samples';
 import { countReadings, type VitalReadings, type VitalSummary } from '@/lib/summaries';
 import type { Db, Tx } from '../store';
 import { vitalDays, vitalMonths } from '../store/tables/summaries';
-import { daysTouching, isSameSpan } from './days';
+import { daysTouching } from './days';
 import { readSummaries } from './read';
 
 type DayTotals = (Pick<VitalSummary, 'totals'> | null)[];
@@ -29,8 +29,11 @@ async function readMonths(db: Db, babyId: string, days: DaySpan[], totals: DayTo
   return periodsOf(days, 'month').flatMap((month) => {
     const inMonth = <Entry>(entries: Entry[]) => entries.slice(month.offset, month.offset + month.days);
     const readings = sum(inMonth(totals), (day) => day && countReadings(day.totals));
-    // Samples are only ever added, so a pool with as many readings as its days holds the same ones.
-    const pool = pools.find((stored) => isSameSpan(stored, month) && stored.readings === readings);
+    // Samples are only ever added, so a pool that spans the days and has as many readings has the same ones.
+    const pool = pools.find(
+      (stored) =>
+        stored.startAt <= month.startAt && stored.endAt >= month.endAt && stored.readings === readings,
+    );
     return readings > 0 ? [{ days: inMonth(days), readings, pool }] : [];
   });
 }

@@ -110,3 +110,14 @@ describe('the latest night', () => {
     expect(await nightOf(nap)).toBeNull();
   });
 });
+
+it('gives whole days to a session that a stuck sensor kept going, also under another one', async () => {
+  const { figures } = await recordedBaby([
+    sleep('2026-06-01T22:00', '2026-06-05T02:00'),
+    sleep('2026-06-03T23:00', '2026-06-04T01:00'),
+  ]);
+  expect(minutesByDay(await figures('2026-06-02', '2026-06-03'))).toEqual({
+    '2026-06-02': 1440,
+    '2026-06-03': 1440,
+  });
+});
