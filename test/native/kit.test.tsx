@@ -1,11 +1,16 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { impactAsync } from 'expo-haptics';
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { BackHandler, Platform } from 'react-native';
 import { Button, DateField, Sheet, TimeField, UiProviders, useToast } from '@/components/shared';
 import { UserContext } from '@/context/account';
+import { BabyContext } from '@/context/baby';
 
-jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: { Light: 'light' } }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
+}));
 
 async function show(element) {
   render(
@@ -69,16 +74,35 @@ test('a sheet with something typed asks before it closes, also on the back butto
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+test('a sheet begun for one baby closes when another is shown', async () => {
+  const onClose = jest.fn();
+  const app = (baby) => (
+    <BabyContext value={baby}>
+      <UiProviders>
+        <Sheet open dirty title="Add" onClose={onClose} />
+      </UiProviders>
+    </BabyContext>
+  );
+  render(app({ id: 'mira' }));
+  await screen.findByText('Add');
+  screen.rerender(app({ id: 'mira', name: 'Renamed' }));
+  expect(onClose).not.toHaveBeenCalled();
+  screen.rerender(app({ id: 'twin' }));
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
 test('a tap is felt, and a toast offers Undo once', async () => {
   const onUndo = jest.fn();
   function Deleter() {
     const toast = useToast();
     return <Button label="Delete" onPress={() => toast('Deleted', { onUndo })} />;
   }
-  impactAsync.mockClear();
+  const [haptic, kind] =
+    Platform.OS === 'ios' ? [impactAsync, 'light'] : [performAndroidHapticsAsync, 'context-click'];
+  haptic.mockClear();
   await show(<Deleter />);
   await press('Delete');
-  expect(impactAsync.mock.calls).toEqual([['light']]);
+  expect(haptic.mock.calls).toEqual([[kind]]);
 
   await press('Undo');
   expect(onUndo).toHaveBeenCalledTimes(1);

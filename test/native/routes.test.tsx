@@ -18,7 +18,6 @@ import { bodyPackets, heartRates } from '../support/nursery';
 let mockUser;
 
 jest.mock('firebase/app', () => ({ initializeApp() {}, FirebaseError: class extends Error {} }));
-jest.mock('firebase/firestore', () => ({ getFirestore() {} }));
 jest.mock('firebase/functions', () => ({ getFunctions() {} }));
 jest.mock('firebase/auth', () => ({
   getReactNativePersistence() {},
@@ -31,11 +30,11 @@ jest.mock('firebase/auth', () => ({
 }));
 jest.mock('@/config/firebase', () => ({ firebaseOptions: {}, missingSettings: [] }));
 jest.mock('@/services/sync/firestoreServer', () => {
-  const { MemoryDatabase } = require('../sim/sync/memoryDatabase');
+  const { MemoryDatabase } = require('../support/sync/memoryDatabase');
   const database = new MemoryDatabase(require('@/services/clock').systemClock);
   return {
     firestoreServer: (_, userId) =>
-      require('../sim/sync/memoryServer').memoryServer(database, userId, { online: false }),
+      require('../support/sync/memoryServer').memoryServer(database, userId, { online: false }),
   };
 });
 jest.mock('@adapters/database', () => ({ openDatabase: () => require('../../dev/nodeDriver').nodeDriver() }));

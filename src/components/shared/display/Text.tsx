@@ -11,7 +11,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Text that is already large grows less with the system's text size, as the platforms' own titles do. */
-const maxScale = (fontSize: number) => (fontSize >= 20 ? 1.4 : 2);
+const maxScale = (fontSize: number) => Math.min(2, Math.max(1.4, 26 / fontSize));
 
 /** Neither font has "₂", so the 2 of SpO2 is set small. */
 function withSmallTwo(child: ReactNode, fontSize: number): ReactNode {
@@ -52,6 +52,6 @@ export function TextOrNode({ children, ...rest }: TextProps) {
 
 const styles = StyleSheet.create({
   ...typography,
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
 });

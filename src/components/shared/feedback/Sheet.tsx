@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren } from 'react';
+import { use, useEffect, useState, type PropsWithChildren } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BabyContext } from '@/context/baby';
 import { t } from '@/locales';
 import { radius, space } from '@/theme';
 import { IconButton } from '../controls/Button';
@@ -34,6 +35,15 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
+/** Tapping a twin's alert switches babies, and a form begun for one must never be saved to the other. */
+function useCloseWithBaby(onClose: () => void) {
+  const babyId = use(BabyContext)?.id;
+  const [openedFor] = useState(babyId);
+  useEffect(() => {
+    if (babyId !== openedFor) onClose();
+  }, [babyId, openedFor, onClose]);
+}
+
 function OpenSheet({ onClose, title, subtitle, dirty, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -42,6 +52,7 @@ function OpenSheet({ onClose, title, subtitle, dirty, children }: Props) {
     if (!dirty || (await discard())) onClose();
   };
   useDismissKey(dismiss);
+  useCloseWithBaby(onClose);
 
   return (
     <Animated.View

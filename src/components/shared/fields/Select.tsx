@@ -21,7 +21,7 @@ export function Select<Value extends string>({
     <Field {...field}>
       <View style={[box.box, !!field.error && box.invalid]}>
         <Picker<Value | ''>
-          aria-label={field.label}
+          accessibilityLabel={field.label}
           mode="dropdown"
           selectedValue={value ?? ''}
           onValueChange={(next) => next !== '' && onChange(next)}

@@ -37,6 +37,7 @@ export function TextField(props: TextFieldProps) {
           aria-invalid={!!error}
           accessibilityHint={error ?? unit}
           placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={unit ? 1.4 : 2}
           cursorColor={colors.accent}
           {...(secret && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
           {...input}
@@ -50,7 +51,7 @@ export function TextField(props: TextFieldProps) {
           }}
           style={[box.input, input.multiline && styles.multiline, !!unit && styles.beforeUnit, style]}
         />
-        <TextOrNode color="muted" style={[styles.fixed, styles.unit]}>
+        <TextOrNode color="muted" maxFontSizeMultiplier={1.1} style={[styles.fixed, styles.unit]}>
           {unit}
         </TextOrNode>
         {secret && (

@@ -40,7 +40,13 @@ export function HeaderCard({ eyebrow, title, subtitle, right, children }: Header
       <Row>
         <Column grow gap={4}>
           <View style={styles.eyebrow}>
-            <Text variant="eyebrow" color="accent" numberOfLines={1} style={styles.capitals}>
+            <Text
+              variant="eyebrow"
+              color="accent"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.capitals}
+            >
               {eyebrow}
             </Text>
           </View>
