@@ -6,12 +6,6 @@ import { Button, DateField, Sheet, TimeField, UiProviders, useToast } from '@/co
 import { UserContext } from '@/context/account';
 import { BabyContext } from '@/context/baby';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(),
-  performAndroidHapticsAsync: jest.fn(),
-}));
-
 async function show(element) {
   render(
     <UserContext value={{ units: 'metric' }}>

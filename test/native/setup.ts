@@ -24,6 +24,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
+}));
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 // FlashList draws nothing until it has measured itself, and its own Jest setup is broken.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
