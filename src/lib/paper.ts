@@ -10,6 +10,6 @@ export interface Size {
  * scaled to the paper. It is a hair shorter than the paper, so that rounding never spills a blank page.
  */
 export const PAPERS: Record<Paper, { points: Size; sheet: Size }> = {
-  a4: { points: { width: 595, height: 842 }, sheet: { width: 794, height: 1120 } },
+  a4: { points: { width: 595, height: 842 }, sheet: { width: 793, height: 1120 } },
   letter: { points: { width: 612, height: 792 }, sheet: { width: 816, height: 1053 } },
 };

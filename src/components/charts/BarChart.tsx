@@ -7,14 +7,7 @@ import { FigureRow, StripRow, type Strip } from './parts/barFigures';
 import { Shape, useCanvas } from './parts/canvas';
 import { Hatching } from './parts/marks';
 import { across, boxesPath, down } from './parts/paths';
-import {
-  calendarTicks,
-  columnsOf,
-  periodDetail,
-  periodTicks,
-  type ChartPeriod,
-  type Columns,
-} from './parts/periods';
+import { calendarTicks, columnsOf, periodDetail, periodTicks, type ChartPeriod } from './parts/periods';
 import { plotOf, valueScale } from './parts/plot';
 import { Readout } from './parts/Readout';
 import { textWidth } from './parts/textWidth';

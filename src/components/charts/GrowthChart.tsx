@@ -98,10 +98,10 @@ export function GrowthChart({ sex, measure, points, ageDays, corrected, reportFr
 
   return (
     <>
+      <Shape d={ages.map((age) => down(x(age * unit.days), plot.top, plot.bottom)).join('')} stroke="grid" />
       {inReport && reportFromDays > 0 && (
         <ReportBand {...plot} left={Math.min(x(reportFromDays), x(ageDays) - 2)} right={x(ageDays)} />
       )}
-      <Shape d={ages.map((age) => down(x(age * unit.days), plot.top, plot.bottom)).join('')} stroke="grid" />
       <SideAxis plot={{ ...plot, left: plot.left - 2 }} ticks={ticks} />
       <BottomAxis
         plot={plot}

@@ -105,7 +105,10 @@ export function ReadingsChart(props: ReadingsChartProps) {
         </Plate>
       )}
       <Shape d={linePath(line)} stroke={color} weight={roomy ? 1.5 : 1.1} />
-      <Shape d={dotsPath(roomy ? line : lonePoints(line), 1.8)} fill={color} />
+      <Shape
+        d={dotsPath(roomy ? line : [], 1.8) + dotsPath(lonePoints(line), roomy ? 3 : 1.8)}
+        fill={color}
+      />
       <Shape d={dotsPath(outside.map(place), 3)} fill="alert" />
       <AlertMarks
         marks={alerts.map(({ at, value, label }) => ({

@@ -2,7 +2,6 @@ import { renderToStaticMarkup } from 'react-dom/server.edge';
 import { frameOf } from '@/lib/figures';
 import { REPORT_SECTIONS } from '@/lib/records';
 import type { Paper } from '@/lib/units';
-import { t } from '@/locales';
 import type { ReportFonts } from '@/services/reports/fontFiles';
 import type { Store } from '@/services/store';
 import { bodyOf } from './layout';
@@ -13,7 +12,7 @@ import { planSheets } from './planSheets';
 import type { Brief } from './section';
 import { SECTIONS } from './sections';
 
-export interface ReportOrder extends Omit<Brief, 'frame'> {
+interface ReportOrder extends Omit<Brief, 'frame'> {
   paper: Paper;
   now: number;
   fonts: ReportFonts;
@@ -21,7 +20,7 @@ export interface ReportOrder extends Omit<Brief, 'frame'> {
   incomplete?: boolean;
 }
 
-export interface ComposedReport {
+interface ComposedReport {
   html: string;
   /** Each sheet alone, which `pageHtml` turns into a document for a preview. */
   pages: { title: string; markup: string }[];

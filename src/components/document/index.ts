@@ -1,2 +1,1 @@
-export { composeReport, type ComposedReport, type ReportOrder } from './composeReport';
-export { pageHtml } from './pageHtml';
+export { composeReport } from './composeReport';

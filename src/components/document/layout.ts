@@ -1,4 +1,4 @@
-import { least, range, sum } from 'd3-array';
+import { sum } from 'd3-array';
 import type { ReactNode } from 'react';
 import { PAPERS, type Size } from '@/lib/paper';
 import type { Paper } from '@/lib/units';

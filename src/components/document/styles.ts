@@ -34,7 +34,7 @@ bdi{font-weight:700;overflow-wrap:anywhere}
 footer{bottom:20px;height:28px;align-items:center;justify-content:space-between;border-top:thin solid ${ink.border}}
 footer b{color:${ink.text}}
 .blocks{top:${MARGINS.top}px;bottom:${MARGINS.bottom}px;flex-direction:column}
-.blocks>div{flex:none}
+.sheet>div,.blocks>div{flex:none;contain:size layout}
 .beside{display:flex;justify-content:space-between;height:100%}
 .card{height:100%;border:thin solid ${ink.border};border-radius:13px;padding:0 14px;display:flex;flex-direction:column;justify-content:center}
 .eyebrow{font-size:10px;font-weight:700;letter-spacing:.04em;text-transform:uppercase;color:${ink.muted}}
@@ -44,7 +44,7 @@ footer b{color:${ink.text}}
 .title h2{font-size:28px;line-height:1;flex:1;white-space:nowrap}
 .title p{font-size:10.5px;line-height:1.45;color:${ink.muted};text-align:right;white-space:pre}
 .heading{height:24px;padding-top:1px;display:flex;align-items:baseline;gap:8px;white-space:nowrap}
-h3{font-size:13.5px;line-height:15px;color:${ink.text};padding-left:8px;border-left:3px solid var(--tone)}
+h3{font-size:13.5px;line-height:15px;color:${ink.text};padding-left:8px;border-left:3.3px solid var(--tone)}
 .minor h3{font-size:11.5px;padding-left:16px;border:0}
 .legend{margin-left:auto;display:flex;gap:11px;align-self:flex-start;line-height:16px;white-space:nowrap}
 .legend span{display:flex;align-items:center;gap:4px}
@@ -117,7 +117,8 @@ export function styleSheet(paper: Paper, fonts: ReportFonts): string {
     fontFace('Display', 700, fonts.display),
     `@page{size:${paper};margin:0}*{margin:0;box-sizing:border-box}`,
     `html{background:${ink.background};-webkit-print-color-adjust:exact;print-color-adjust:exact;-webkit-text-size-adjust:100%}`,
-    '.sheet{container-type:inline-size;break-inside:avoid}.sheet+.sheet{break-before:page}',
+    // With the same width before and during printing, Chromium styles a sheet once instead of twice.
+    `.sheet{container-type:inline-size;max-width:${width}px;margin:auto;break-inside:avoid}.sheet+.sheet{break-before:page}`,
     RULES.replace(/([\d.]+)px/g, (_, pixels: string) => `${((100 * Number(pixels)) / width).toFixed(4)}cqw`),
     // Ligatures would hide "fl oz" from a search of the PDF.
     `.sheet>div{--px:calc(100cqw/${width});height:${scaled(height)};font-variant-ligatures:no-common-ligatures;text-rendering:geometricPrecision}`,

@@ -53,7 +53,7 @@ export const document = {
     share: '{{name}} {{share}} of the time',
     fullDays_zero: 'No day is 80% tracked.',
     fullDays_one: 'One day is at least 80% tracked.',
-    fullDays_other: '{{count}}\u00A0days are at least 80% tracked.',
+    fullDays_other: '{{count}} days are at least 80% tracked.',
     noGaps: 'No gaps.',
     gaps_one: 'One gap: {{length}} from {{from}}.',
     gaps_other: '{{count}} gaps, the longest {{length}} from {{from}}.',

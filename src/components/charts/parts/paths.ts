@@ -11,7 +11,7 @@ export interface Box {
   bottom: number;
 }
 
-export const tenth = (value: number) => Math.round(value * 10) / 10;
+const tenth = (value: number) => Math.round(value * 10) / 10;
 
 const at = (x: number, y: number) => `M${tenth(x)} ${tenth(y)}`;
 

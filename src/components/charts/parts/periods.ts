@@ -6,7 +6,6 @@ import type { Tick } from './Axes';
 import type { Canvas } from './canvas';
 import type { Box } from './paths';
 import { clamp } from './plot';
-import { textWidth } from './textWidth';
 
 /** A day, a week or a month on a chart. */
 export interface ChartPeriod extends DayRange {
@@ -14,7 +13,7 @@ export interface ChartPeriod extends DayRange {
   part?: boolean;
 }
 
-export const periodName = (format: Format, { from, to }: DayRange) =>
+const periodName = (format: Format, { from, to }: DayRange) =>
   from === to ? format.date(from, 'weekdayShort') : format.range(from, to, { year: false });
 
 export const periodDetail = (format: Format, period: ChartPeriod) =>

@@ -69,8 +69,8 @@ export function valueScale(
 
   const scale = scaleLinear(domain, [plot.bottom, plot.top]).nice(6);
   const room = clamp(height / (fontSize * 2) + 1, 3, 8);
-  const ticks =
-    [7, 5, 4, 3, 2].map((count) => scale.ticks(count)).find(({ length }) => length <= room) ?? scale.domain();
+  const choices = [7, 5, 4, 3, 2].map((count) => scale.ticks(count)).filter(({ length }) => length > 1);
+  const ticks = choices.find(({ length }) => length <= room) ?? choices.pop() ?? [];
   return {
     y: (value) => scale(format.toDisplay(quantity, value)),
     ticks: ticks.map((tick) => ({ y: scale(tick), label: format.tick(tick) })),

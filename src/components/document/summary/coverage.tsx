@@ -11,14 +11,14 @@ import type { Brief, SectionContent } from '../section';
 const STRIP_HEIGHT = 12;
 const INSETS = 30;
 
-function trackingLine(brief: Brief, { gaps, fullDays }: Coverage) {
+function gapLine(brief: Brief, { gaps }: Coverage) {
   const longest = greatest(gaps, minutesOf);
   if (!longest) return t('document.coverage.noGaps');
   const gap = {
     from: dateText(brief, longest.startAt),
     length: lengthText(brief.format, minutesOf(longest)),
   };
-  return `${t('document.coverage.gaps', { count: gaps.length, ...gap })} ${t('document.coverage.fullDays', { count: fullDays })}`;
+  return t('document.coverage.gaps', { count: gaps.length, ...gap });
 }
 
 /** How much the report rests on. */
@@ -28,10 +28,13 @@ export function coverageBlock(
   holds: readonly string[],
   width: number,
 ): Block {
-  const lines = present([
-    coverage && trackingLine(brief, coverage),
+  const sentences = present([
+    coverage && gapLine(brief, coverage),
+    coverage?.gaps.length && t('document.coverage.fullDays', { count: coverage.fullDays }),
     holds.length > 0 && `${holds.join(', ')}.`,
   ]);
+  const inOne = sentences.join(' ');
+  const lines = lineCount(inOne, 10, width - INSETS) === 1 ? [inOne] : sentences;
   const height =
     38 + (coverage ? STRIP_HEIGHT + 5 : 0) + 14 * sum(lines, (line) => lineCount(line, 10, width - INSETS));
   return {

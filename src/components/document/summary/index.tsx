@@ -9,7 +9,8 @@ import { coverageBlock } from './coverage';
 import { questionBlock } from './identity';
 import { keyFiguresBlock } from './keyFigures';
 
-const CARDS = { share: 0.56, gutter: 12 };
+const GUTTER = 12;
+const LONG_QUESTION = 150;
 const DIARY_ROW = { min: 14, max: 30 };
 
 function diaryBlock({ frame, format }: Brief, contents: readonly SectionContent[], coverage?: Coverage) {
@@ -45,10 +46,14 @@ export function summaryBlocks(brief: Brief, sections: readonly ReadSection[], wi
       contents.flatMap(({ holds }) => holds),
       Math.round(room),
     );
-  const shared = width - CARDS.gutter;
+  const shared = width - GUTTER;
+  const share = question.length > LONG_QUESTION ? 0.56 : 0.52;
   return present([
     question
-      ? beside(questionBlock(question, shared * CARDS.share), coverageCard(shared * (1 - CARDS.share)), CARDS)
+      ? beside(questionBlock(question, shared * share), coverageCard(shared * (1 - share)), {
+          share,
+          gutter: GUTTER,
+        })
       : coverageCard(width),
     keyFiguresBlock(sections, width),
     ...contents.map(({ callout }) => callout),

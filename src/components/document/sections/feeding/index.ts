@@ -12,7 +12,6 @@ import { t } from '@/locales';
 import { readFeedingFigures } from '@/services/figures';
 import { present } from '../../layout';
 import { beside, statsBlock } from '../../parts/blocks';
-import type { LegendKey } from '../../parts/Legend';
 import type { Brief, Section, SectionContent } from '../../section';
 import { averageOf, isListed, statOf, trendBlock, trendRow, type Measured } from '../trends';
 import { dailyBars, feedBars } from './bars';
