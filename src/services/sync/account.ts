@@ -57,9 +57,9 @@ export function followAccount(context: SyncContext, { onKnown, onReach }: Accoun
     );
     const before = stored.map(({ babyId }) => babyId);
     // Judged before any parsing: a membership that this version of the app cannot read is still no removal.
-    const now = documents.map(({ fields }) => fields.babyId);
+    const listed = documents.map(({ fields }) => fields.babyId);
     for (const babyId of new Set([...before, ...followed.keys()])) {
-      if (now.includes(babyId)) continue;
+      if (listed.includes(babyId)) continue;
       followed.get(babyId)?.scope.end();
       followed.delete(babyId);
       await forgetBaby(store, files, babyId);
@@ -80,7 +80,7 @@ export function followAccount(context: SyncContext, { onKnown, onReach }: Accoun
   void scope.persist(() => watch(context, myMemberships, takeMemberships, onReach));
 
   return {
-    /** Whether the phone has caught up with one of a baby's collections since sync started. */
+    /** Whether the phone has caught up with one of a baby's collections. */
     isCurrent,
   };
 }

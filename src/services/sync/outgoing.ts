@@ -14,7 +14,7 @@ export const FULL_BATCH = 50;
 /** Room for the rows that the pacer keeps waiting, so that they never crowd out one that is due. */
 const PACED_ROWS = 50;
 
-export interface Batch {
+interface Batch {
   rows: QueueRow[];
   /** None for a row whose record or file is gone. */
   writes: Write[];

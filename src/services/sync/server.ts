@@ -15,7 +15,7 @@ export interface Write {
 }
 
 /** A collection's documents from the highest `orderBy` down. Equal ones go by id, highest first. */
-export interface PageQuery {
+interface PageQuery {
   collection: string;
   orderBy: string;
   after?: [value: number, id: string];
@@ -28,7 +28,7 @@ export type WatchQuery =
   /** The first `limit` documents written at or after the server time `since`, in that order. */
   | { collection: string; since: number; limit: number };
 
-export interface Watcher {
+interface Watcher {
   /** The query's whole result as the server has it: at first, on each change and after an outage. */
   onResult(documents: CloudDocument[]): void;
   onUnreachable?(): void;
