@@ -21,9 +21,8 @@ export function useMeasurements() {
 }
 
 /** Actions on a stored measurement or on a new one, whose id is made once so that a double tap saves one. */
-export function useMeasurementActions(stored?: Measurement) {
+export function useMeasurementActions(babyId: string, stored?: Measurement) {
   const store = useStore();
-  const { id: babyId } = useBaby();
   const [id] = useState(() => stored?.id ?? randomUUID());
   return {
     save: (values: Pick<Measurement, 'date' | Measure>) =>

@@ -27,7 +27,11 @@ test('check 9: 4.5 kg at 30 days plots a girl between the 50th and 85th curves, 
   await expect(page.getByText('No measurements yet')).toBeVisible();
   await button(page, 'Add measurement').click();
 
-  await save(page, { Date: '2026-05-31', Weight: '4200' });
+  await save(page, { Date: '2026-05-31' });
+  await expect(page.getByRole('alert')).toHaveText('Enter a weight, length or head size.');
+  await type(page, { Length: '53,5' });
+  await expect(page.getByRole('alert')).toBeHidden();
+  await save(page, { Length: '', Weight: '4200' });
   await expect(page.getByRole('alert')).toHaveText('Too high for this age. Did you mean 4,2 kg?');
   await expect(field(page, 'Weight')).toHaveValue('4200');
   await save(page, { Weight: '4,2,5' });

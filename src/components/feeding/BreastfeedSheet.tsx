@@ -57,7 +57,7 @@ export function BreastfeedSheet({ stored, onClose }: Props) {
       onClose();
     },
   );
-  const minutes = useController({ control, name: 'minutes', rules: { deps: 'start' } });
+  const minutes = useController({ control, name: 'minutes' });
   const start = useController({ control, name: 'start' });
 
   const span = breastfeedSpan({ minutes: minutes.field.value, start: start.field.value }, now, stored);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { DeleteButton } from '@/components/sessions/DeleteButton';
 import { Button, DateField, FormError, Sheet, useToast } from '@/components/shared';
@@ -19,11 +20,12 @@ interface Props {
 }
 
 export function MeasurementSheet({ stored, onSaved, onClose }: Props) {
-  const baby = useBaby();
+  // Tapping a twin's alert switches babies under the open sheet.
+  const [baby] = useState(useBaby());
   const format = useFormat();
   const today = useToday();
   const toast = useToast();
-  const { save, remove } = useMeasurementActions(stored);
+  const { save, remove } = useMeasurementActions(baby.id, stored);
 
   const { control, submit, busy, dirty, failure } = useActionForm(
     measurementSchema({ format, baby, stored }, today),

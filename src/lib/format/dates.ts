@@ -14,14 +14,12 @@ const PATTERNS = {
   month: ['MMM', 'MMM'],
   year: ['yyyy', 'yyyy'],
   monthYear: ['MMM yyyy', 'MMM yyyy'],
-  monthLong: ['MMMM yyyy', 'MMMM yyyy'],
   dayMonth: ['d MMM', 'MMM d'],
   dayMonthYear: ['d MMM yyyy', 'MMM d, yyyy'],
   weekdayShort: ['EEE d MMM', 'EEE, MMM d'],
   weekdayYear: ['EEE d MMM yyyy', 'EEE, MMM d, yyyy'],
   weekdayLong: ['EEEE d MMMM', 'EEEE, MMMM d'],
   long: ['d MMMM yyyy', 'MMMM d, yyyy'],
-  full: ['EEEE d MMMM yyyy', 'EEEE, MMMM d, yyyy'],
 } as const;
 
 export type DateStyle = keyof typeof PATTERNS;

@@ -23,7 +23,6 @@ export function quantityFormats(units: Units, { number, ungrouped }: NumberForma
   const inPounds = (kind: Quantity) => kind === 'weightKg' && units === 'imperial';
   const unit = (kind: Quantity): string => symbols[unitOf(kind, units).name];
   const toDisplay = (kind: Quantity, stored: number) => toUnit(unitOf(kind, units), stored);
-  const fromDisplay = (kind: Quantity, shown: number) => fromUnit(unitOf(kind, units), shown);
   const joined = (part: Part) => `${part.value}${part.unit === symbols.percent ? '' : ' '}${part.unit}`;
 
   function durationParts(minutes: number): Part[] {
@@ -78,7 +77,6 @@ export function quantityFormats(units: Units, { number, ungrouped }: NumberForma
   return {
     unit,
     toDisplay,
-    fromDisplay,
     parts,
     quantity,
     duration: (minutes: number) => quantity('duration', minutes),
@@ -109,6 +107,7 @@ export function quantityFormats(units: Units, { number, ungrouped }: NumberForma
     },
 
     /** What to store for a number typed in the user's units. */
-    toStored: (kind: Quantity, typed: number) => roundTo(fromDisplay(kind, typed), storedDigits(kind)),
+    toStored: (kind: Quantity, typed: number) =>
+      roundTo(fromUnit(unitOf(kind, units), typed), storedDigits(kind)),
   };
 }

@@ -2,7 +2,7 @@ import { range, sort } from 'd3-array';
 import type { Sex } from '../records';
 import { LAST_LYING_DAY, LAST_TABLE_DAY, lmsAt, type Measure } from './tables';
 
-export const PERCENTILE_CURVES = [3, 15, 50, 85, 97] as const;
+const PERCENTILE_CURVES = [3, 15, 50, 85, 97] as const;
 
 const Z_OF_CURVE = { 3: -1.880794, 15: -1.036433, 50: 0, 85: 1.036433, 97: 1.880794 };
 const SEGMENTS = 40;
