@@ -54,7 +54,7 @@ test('tiles say when a reading is missing or no longer live', async ({ phone }) 
   await expect(page.getByText('Body sensor battery is low')).toBeVisible();
 
   await page.clock.setSystemTime((await page.evaluate('Date.now()')) + 4 * MINUTE);
-  await expect(button(page, 'Heart rate, 190 bpm, Not live, updated 4 min ago')).toBeVisible();
+  await expect(button(page, 'Heart rate, 190 bpm, Not live · 4 min ago')).toBeVisible();
   await expect(button(page, /Not live/)).toHaveCount(4);
 });
 

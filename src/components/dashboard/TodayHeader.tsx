@@ -113,7 +113,7 @@ export function TodayHeader() {
 
 const styles = StyleSheet.create({
   // The switcher's touch target is taller than its text.
-  name: { marginVertical: -4, columnGap: space.xs },
-  age: { paddingTop: space.xs },
+  name: { marginVertical: -4 },
+  age: { paddingTop: space.xs, paddingBottom: 4, paddingLeft: 2 },
   sensors: { minHeight: typography.caption.lineHeight },
 });

@@ -23,14 +23,14 @@ interface Props {
 }
 
 const FLAG_ICONS = {
-  notLive: 'clock-outline',
   high: 'arrow-up',
   low: 'arrow-down',
   alert: 'alert',
 } satisfies Record<string, IconName>;
 
+const AGE_WORDS = { live: 'updated', stale: 'notLive', missing: 'last' } as const;
+
 function flagOf({ tile, alerting }: Props): keyof typeof FLAG_ICONS | null {
-  if (tile.state === 'stale' && tile.reading) return 'notLive';
   if (tile.outside === 'high' || tile.outside === 'low') return tile.outside;
   return alerting || tile.outside ? 'alert' : null;
 }
@@ -48,7 +48,7 @@ function ageOf({ tile: { state, reading }, everHeard }: Props, format: Format): 
   if (!reading && state === 'missing') return t('dashboard.tile.checkSensor');
   if (!reading) return t(everHeard ? 'dashboard.tile.nothingRecent' : 'dashboard.tile.nothingYet');
   if (reading.age === null) return t('dashboard.tile.clockOff');
-  return t(state === 'missing' ? 'dashboard.tile.last' : 'dashboard.tile.updated', {
+  return t(`dashboard.tile.${AGE_WORDS[state]}`, {
     ago: format.ago(reading.age),
   });
 }
@@ -86,8 +86,8 @@ export function VitalTile(props: Props) {
         <HeroNumber value={value} unit={unit} color={ink('text')} variant={unit ? 'hero' : wordsVariant} />
         {flag ? (
           <Row gap={2}>
-            <Icon name={FLAG_ICONS[flag]} size={14} color={ink('alert')} />
-            <Text variant="captionStrong" color={ink('alert')}>
+            <Icon name={FLAG_ICONS[flag]} size={14} color="alert" />
+            <Text variant="captionStrong" color="alert">
               {flagText}
             </Text>
           </Row>
@@ -95,7 +95,7 @@ export function VitalTile(props: Props) {
           live && !narrow && props.trend
         )}
       </Row>
-      <Text variant="caption" color="muted">
+      <Text variant={tile.state === 'stale' && tile.reading ? 'captionStrong' : 'caption'} color="muted">
         {age}
       </Text>
     </Card>
