@@ -67,7 +67,7 @@ export function TodayHeader() {
       <HeaderCard
         eyebrow={format.date(today, 'weekdayLong')}
         title={
-          <Row wrap gap={0} style={styles.name}>
+          <Row wrap gap={0} role="heading" style={styles.name}>
             <BabySwitcher />
             <Text color="secondary" style={styles.age}>
               {format.age(baby.birthDate, today)}
