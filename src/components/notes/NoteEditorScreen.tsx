@@ -2,12 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { BackHeader, EmptyState, QueryView, Screen } from '@/components/shared';
 import { useUser } from '@/context/account';
+import { BabyContext, useBaby } from '@/context/baby';
 import { useNoteWithDraft } from '@/hooks/useNotes';
 import { t } from '@/locales';
 import { NEW_NOTE } from '@/services/notes/notes';
 import { NoteEditor } from './NoteEditor';
 
-export function NoteEditorScreen() {
+function OpenedNote() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const user = useUser();
   const stored = useNoteWithDraft(id);
@@ -26,5 +27,15 @@ export function NoteEditorScreen() {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+/** A note stays with the baby that it was begun for, even when a twin's alert switches the one shown. */
+export function NoteEditorScreen() {
+  const [baby] = useState(useBaby());
+  return (
+    <BabyContext value={baby}>
+      <OpenedNote />
+    </BabyContext>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card, CheckMark, Icon, Row, SectionTitle, Switch, Text, Touchable } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
 import { useRangeContents, type ReportFormState } from '@/hooks/useReportForm';
@@ -11,6 +11,8 @@ export function SectionChoice({ form, range, problems, change }: ReportFormState
   const format = useFormat();
   const contents = useRangeContents(range, !problems.range);
   const { sections, earlierGrowth } = form;
+  // With large text the cards take a row each, so that no name breaks.
+  const minWidth = 136 * useWindowDimensions().fontScale;
 
   function holds(section: ReportSection) {
     if (contents.data) return SECTION_CARDS[section].holds(contents.data, format) ?? t('common.noData');
@@ -28,7 +30,11 @@ export function SectionChoice({ form, range, problems, change }: ReportFormState
           const checked = sections.includes(section);
           const others = sections.filter((other) => other !== section);
           return (
-            <Card key={section} selected={checked} style={styles.card}>
+            <Card
+              key={section}
+              selected={checked}
+              style={[styles.card, { minWidth: Math.min(minWidth, 280) }]}
+            >
               <Touchable
                 role="checkbox"
                 aria-checked={checked}

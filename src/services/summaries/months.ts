@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { startOfMonth } from 'date-fns';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { and, eq, gt, lt, min } from 'drizzle-orm';
 import type { Span } from '@/lib/days';
 import { periodsOf, spanOfDays } from '@/lib/figures/frame';
