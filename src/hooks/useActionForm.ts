@@ -14,10 +14,11 @@ export function useActionForm<Typed extends FieldValues, Checked>(
   const { isSubmitting: busy, isDirty: dirty, isSubmitted, errors } = form.formState;
 
   // Left alone, the form checks only the field that changed, and an error that it caused in another stays up.
-  const { watch, trigger } = form;
+  const { subscribe, trigger } = form;
   useEffect(() => {
-    if (isSubmitted) return watch((_, { type }) => type === 'change' && trigger()).unsubscribe;
-  }, [isSubmitted, watch, trigger]);
+    if (!isSubmitted) return;
+    return subscribe({ formState: { values: true }, callback: ({ type }) => type === 'change' && trigger() });
+  }, [isSubmitted, subscribe, trigger]);
 
   const fail = (error: unknown) => form.setError('root', { message: failureMessage(error) });
   const run = form.handleSubmit((values) => action(values).catch(fail));

@@ -14,6 +14,9 @@ jest.mock('expo-constants', () => ({
   expoConfig: { ios: { bundleIdentifier: 'app.pipit.ios' }, android: { package: 'app.pipit.android' } },
 }));
 
+// After a failed request the SDK leaves its timeout running.
+jest.useFakeTimers();
+
 const DOMAIN = 'pipit.example';
 const EMAIL = 'anna@example.com';
 

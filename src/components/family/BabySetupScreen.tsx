@@ -9,6 +9,7 @@ import {
   HeaderCard,
   Screen,
   SectionTitle,
+  Text,
   useLeaveGuard,
 } from '@/components/shared';
 import { useStore } from '@/context/account';
@@ -42,9 +43,16 @@ export function BabySetupScreen({ header, otherWay, onAdded, children }: PropsWi
   const { control } = form;
   const [birthDate, sex, dueDate] = useWatch({ control, name: ['birthDate', 'sex', 'dueDate'] });
 
+  // The field at fault may be scrolled out of sight.
+  const refused = !form.failure && Object.keys(form.formState.errors).length > 0;
   const footer = (
     <>
       <FormError message={form.failure} />
+      {refused && (
+        <Text variant="caption" color="alert" center>
+          {t('account.baby.checkFields')}
+        </Text>
+      )}
       <Button label={t('account.baby.submit')} loading={form.busy} onPress={form.submit} />
       {otherWay}
     </>

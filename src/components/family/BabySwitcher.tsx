@@ -6,6 +6,9 @@ import { t } from '@/locales';
 import { radius, size } from '@/theme';
 import { BabiesSheet } from './BabiesSheet';
 
+// A longer name would break in mid-word at title size on a narrow phone.
+const LONG_NAME = 10;
+
 /** The shown baby's name as a header's title. Tapping it opens the list of babies. */
 export function BabySwitcher() {
   const { name } = useBaby();
@@ -17,7 +20,7 @@ export function BabySwitcher() {
         onPress={() => setOpen(true)}
         style={styles.name}
       >
-        <Text variant="title" numberOfLines={2}>
+        <Text variant={name.length > LONG_NAME ? 'figure' : 'title'} numberOfLines={2}>
           {name}
         </Text>
         <Icon name="chevron-down" color="muted" />

@@ -131,6 +131,7 @@ export const account = {
     birthDateOld: 'That is over {{years}} years ago. Check the year.',
     birthAfterEntries: 'There is a measurement from before that day. Check the date, or change it in Growth.',
     dueDateFar: 'A due date lies at most {{before}} weeks before the birth, or {{after}} weeks after it.',
+    checkFields: 'Something above needs another look.',
     bornEarly: 'Born early? Add the due date, and Pipit takes smaller values.',
     sexMissing: 'Choose one, so that Pipit uses the right growth curves.',
   },

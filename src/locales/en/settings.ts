@@ -11,7 +11,7 @@ export const settings = {
     switchDetail: 'Twins, siblings, or join with a code',
     alerts: 'Notify Me!',
     alertsDetail: 'Alert limits for each vital',
-    gone: '{{name}} is no longer in your account. The records have left this phone.',
+    gone: '{{name}} is no longer in your account',
   },
   family: {
     title: 'Family',
@@ -75,7 +75,7 @@ export const settings = {
     consequence:
       'Your sign-in and memberships are deleted. What you added for another parent’s baby stays with that family.',
     passwordHint: 'Sign in once more, to show that it’s you.',
-    useLink: 'No password? Email me a link',
+    useLink: 'Email me a link instead',
     linkSent: 'Open the link that was sent to {{email}}, or paste it here.',
     usePassword: 'Use my password',
     submit: 'Delete my account',
