@@ -58,6 +58,7 @@ const mayShareBatch = (first: QueueRow, row: QueueRow) =>
 
 export async function nextBatch(db: Db, context: SyncContext, pacer: Pacer, size: number): Promise<Batch> {
   const { store, clock } = context;
+  pacer.tick(clock.now());
   const due: { row: QueueRow; record: Version | null }[] = [];
   const waiting: { row: QueueRow; record: Version; delay: number }[] = [];
 
@@ -66,7 +67,7 @@ export async function nextBatch(db: Db, context: SyncContext, pacer: Pacer, size
     const { kind } = row;
     const entry = kind === 'sampleBlock' ? null : await findEntry(db, kind, row.id);
     const record = kind !== 'sampleBlock' && entry ? { kind, entry } : null;
-    const delay = record ? pacer.delay(record, clock.now()) : 0;
+    const delay = record ? pacer.delay(record) : 0;
     if (record && delay > 0) waiting.push({ row, record, delay });
     else if (due.push({ row, record }) === size) break;
   }

@@ -34,17 +34,25 @@ const keyOf = ({ kind, entry }: Version) => `${kind}/${entry.id}`;
  */
 export class Pacer {
   private readonly paces = new Map<string, Pace>();
+  /** Time that is known to have passed, so that a clock which is set back adds a minute to a wait at most. */
+  private elapsed = 0;
+  private clockWas = Infinity;
 
-  /** Zero or less if the record is due. */
-  delay(queued: Version, now: number): number {
+  /** Takes the clock's word for the time since the last call, unless a timer has shown that more has passed. */
+  tick(clockNow: number, atLeast = 0): void {
+    this.elapsed += Math.max(clockNow - this.clockWas, atLeast);
+    this.clockWas = clockNow;
+  }
+
+  /** How long until it is worth asking again. Zero or less if the record is due. */
+  delay(queued: Version): number {
     const pace = this.paces.get(keyOf(queued));
     if (!pace || !isEqual(pace.milestone, milestoneOf(queued.entry))) return 0;
-    // A clock that is set back must not prolong a wait.
-    const left = (wait: number, since: number) => wait - Math.abs(now - since);
+    const left = (wait: number, since: number) => since + wait - this.elapsed;
     const awaitsRide = pace.ridden !== queued.entry.updatedAt;
     return Math.min(
-      left(MOST_BEHIND, (pace.behindSince ??= now)),
-      awaitsRide ? left(WAIT_FOR_A_RIDE, (pace.waitingSince ??= now)) : Infinity,
+      left(MOST_BEHIND, (pace.behindSince ??= this.elapsed)),
+      awaitsRide ? left(WAIT_FOR_A_RIDE, (pace.waitingSince ??= this.elapsed)) : WAIT_FOR_A_RIDE,
     );
   }
 

@@ -13,7 +13,7 @@ const QUEUE_TABLES = [getTableName(outbox), getTableName(memberships)];
 
 /** Sends the queue, a batch at a time, for as long as the scope lasts. A row leaves it when the server confirms. */
 export async function keepSending(context: SyncContext): Promise<never> {
-  const { store, server, scope } = context;
+  const { store, server, clock, scope } = context;
   const pacer = new Pacer();
   let size = FULL_BATCH;
 
@@ -47,7 +47,9 @@ export async function keepSending(context: SyncContext): Promise<never> {
   for (;;) {
     const changesBefore = changes;
     const idleFor = await scope.persist(sendBatch, onQueued);
-    if (idleFor > 0 && changes === changesBefore) await scope.rest(idleFor, onQueued);
+    if (idleFor <= 0 || changes !== changesBefore) continue;
+    await scope.rest(idleFor, onQueued);
+    if (changes === changesBefore) pacer.tick(clock.now(), idleFor);
   }
 }
 

@@ -102,3 +102,12 @@ test("progress that rides in one member's block cannot change another's record",
   await moment();
   expect([anna.count('samples'), anna.rows('sensors')]).toEqual([1, before]);
 });
+
+test('setting the clock back does not keep progress waiting', async () => {
+  const { anna, sam, clock, moment } = await syncedFamily();
+  await changeSensor(anna, { batteryPct: 15 });
+  await moment();
+  anna.clockAhead = -50 * SECOND;
+  await clock.advance(65 * SECOND);
+  expect(sam.rows('sensors')[0].batteryPct).toBe(15);
+});
