@@ -52,6 +52,7 @@ interface LinkView {
   connection: 'connected' | 'connecting' | 'disconnected';
   batteryPct: number | null;
   reached: boolean;
+  catchingUp: boolean;
   dropped: number;
 }
 
@@ -65,7 +66,9 @@ export function statusOf(
   // The phone that holds the connection may have died without saying so, so its word does not last.
   const proven = sensor.kind === 'body' ? isLive(heardAt, now) : now - sensor.updatedAt < LONGEST_FEED;
   const elsewhere = !link?.reached && sensor.state === 'connected' && proven;
-  const connection = elsewhere ? 'connected' : (link?.connection ?? 'disconnected');
+  const mute = sensor.kind === 'body' && !link?.catchingUp && now - heardAt >= SILENCE_LIMIT;
+  const here = !link || (mute && link.reached) ? 'disconnected' : link.connection;
+  const connection = elsewhere ? 'connected' : here;
   const asleep = sensor.kind === 'bottle' && connection !== 'connected' && sensor.state !== 'connecting';
   const batteryPct = link?.batteryPct ?? sensor.batteryPct;
   return {

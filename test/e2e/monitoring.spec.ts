@@ -1,10 +1,10 @@
 import { dayOf, dayStart, HOUR, MINUTE } from '@/lib/days';
 import { saveLimits } from '@/services/alerts';
 import { collectNotifications, sensorsOf } from './support/sensors';
+import { button } from './support/steps';
 import { createCaregiver, createParent, expect, test } from './support/test';
 
 const HIGH = 'Heart rate is above your limit';
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const tile = (page, metric) => page.getByTestId(`tile-${metric}`);
 
 const withLimits = (limits) => ({

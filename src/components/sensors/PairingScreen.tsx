@@ -11,6 +11,7 @@ import {
   RowGroup,
   Screen,
   SectionTitle,
+  Text,
   useConfirm,
 } from '@/components/shared';
 import { useUser } from '@/context/account';
@@ -68,14 +69,24 @@ export function PairingScreen() {
 
   return (
     <Screen
-      header={firstRun ? <SetupSteps step={3} /> : <BackHeader title={t('sensors.pairing.header')} />}
+      header={
+        firstRun ? (
+          <SetupSteps step={3} />
+        ) : (
+          <BackHeader title={t('sensors.pairing.header')} subtitle={baby.name} />
+        )
+      }
       footer={footer}
     >
-      <HeaderCard
-        eyebrow={nameFits ? t('sensors.title') : baby.name}
-        title={nameFits ? t('sensors.pairing.title', { name: baby.name }) : t('sensors.pairing.plainTitle')}
-        subtitle={t('sensors.pairing.lead')}
-      />
+      {firstRun ? (
+        <HeaderCard
+          eyebrow={nameFits ? t('sensors.title') : baby.name}
+          title={nameFits ? t('sensors.pairing.title', { name: baby.name }) : t('sensors.pairing.plainTitle')}
+          subtitle={t('sensors.pairing.lead')}
+        />
+      ) : (
+        <Text color="secondary">{t('sensors.pairing.lead')}</Text>
+      )}
       {radio && radio !== 'ready' ? (
         <RadioHelp state={radio} />
       ) : (

@@ -22,7 +22,7 @@ test('a packet that is delivered again and again does not keep a reading fresh',
   await until('02:04:59');
   expect(phone.notices()).toEqual([]);
   await until('02:05:01');
-  expect(phone.notices()).toEqual(['disconnected']);
+  expect([phone.notices(), connections(phone)[0]]).toEqual([['disconnected'], 'disconnected']);
   await until('02:10');
   expect((await heartTile(phone)).reading.age).toBe(10 * MINUTE);
   expect(await phone.samples()).toHaveLength(1);
