@@ -185,7 +185,7 @@ describe.each([
     await expect(sam.get('babies/mira')).rejects.toThrow(Denied);
     await expect(sam.page({ collection: NOTES, orderBy: 'happenedAt', limit: 1 })).rejects.toThrow(Denied);
     const changes = watching(sam, { collection: NOTES, since: 0, limit: 9 });
-    await eventually(() => expect(changes.error).toBeDefined());
+    await eventually(() => expect(changes.error).toBeInstanceOf(Denied));
   });
 });
 

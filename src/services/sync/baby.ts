@@ -8,6 +8,7 @@ import type { BabyContext } from './context';
 import { readCursors } from './cursors';
 import { fetchFirstPage, fetchHistory } from './history';
 import { placeDocuments } from './incoming';
+import { Denied } from './server';
 import { watch } from './watch';
 
 function followMembers(context: BabyContext) {
@@ -29,7 +30,12 @@ export async function followBaby(
   context: BabyContext,
   setCurrent: (kind: CloudKind, current: boolean) => void,
 ): Promise<void> {
-  const { babyId, scope, store } = context;
+  const { babyId, scope, server, store } = context;
+  // A denial can come well before word of the removal behind it. A new connection has every watch answered again.
+  async function askAfresh(error: unknown) {
+    if (error instanceof Denied) await server.reconnect();
+    throw error;
+  }
   const followDocument = (kind: Kind) =>
     watch(context, { document: documentPath(kind, babyId, babyId) }, async (documents) => {
       await placeDocuments(context, kind, documents);
@@ -37,7 +43,7 @@ export async function followBaby(
     });
   void scope.persist(() => followDocument('baby'));
   void scope.persist(() => followDocument('invite'));
-  void scope.persist(() => followMembers(context));
+  void scope.persist(() => followMembers(context).catch(askAfresh));
 
   const stored = await scope.persist(() => store.read((db) => readCursors(db, babyId)));
   const cursorOf = async (kind: PulledKind) =>

@@ -27,6 +27,9 @@ import { Denied, type CloudDocument, type Fields, type SyncServer } from './serv
 
 const DENIALS = ['permission-denied', 'not-found', 'invalid-argument'];
 
+const asFailure = (error: FirestoreError) =>
+  DENIALS.includes(error.code) ? new Denied(error.message) : error;
+
 const mapValues = (fields: Fields, convert: (value: unknown) => unknown): Fields =>
   Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, convert(value)]));
 
@@ -64,7 +67,7 @@ export function firestoreServer(auth: Auth, userId: string, firestore = getFires
     requireSignIn();
     return call().catch((error: FirestoreError) => {
       requireSignIn();
-      throw DENIALS.includes(error.code) ? new Denied(error.message) : error;
+      throw asFailure(error);
     });
   }
 
@@ -95,6 +98,7 @@ export function firestoreServer(auth: Auth, userId: string, firestore = getFires
 
     watch(watched, watcher) {
       const options = { includeMetadataChanges: true };
+      const onError = (error: FirestoreError) => watcher.onError(asFailure(error));
       function deliver({ fromCache, hasPendingWrites }: SnapshotMetadata, found: DocumentSnapshot[]) {
         if (fromCache) watcher.onUnreachable?.();
         else if (!hasPendingWrites)
@@ -102,7 +106,7 @@ export function firestoreServer(auth: Auth, userId: string, firestore = getFires
       }
       if ('document' in watched) {
         const wanted = doc(firestore, watched.document);
-        return onSnapshot(wanted, options, (found) => deliver(found.metadata, [found]), watcher.onError);
+        return onSnapshot(wanted, options, (found) => deliver(found.metadata, [found]), onError);
       }
       const filters =
         'since' in watched
@@ -113,7 +117,7 @@ export function firestoreServer(auth: Auth, userId: string, firestore = getFires
             ]
           : [where(watched.field, '==', watched.equals)];
       const wanted = query(collection(firestore, watched.collection), ...filters);
-      return onSnapshot(wanted, options, (found) => deliver(found.metadata, found.docs), watcher.onError);
+      return onSnapshot(wanted, options, (found) => deliver(found.metadata, found.docs), onError);
     },
 
     reconnect: () => disableNetwork(firestore).then(() => enableNetwork(firestore)),
