@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { RowScore } from '@/components/sessions/RowScore';
 import { Icon, ListRow } from '@/components/shared';
 import { useAuthor } from '@/hooks/useAuthor';
@@ -12,7 +13,7 @@ import { t } from '@/locales';
 const listed = (...facts: (string | false)[]) =>
   facts.flatMap((fact) => (fact ? fact.replace(/ /g, '\u00a0') : [])).join(' · ');
 
-export function BottleRow({ feed }: { feed: Feed }) {
+export const BottleRow = memo(function BottleRow({ feed }: { feed: Feed }) {
   const { suckedMl, avgFlowMlMin, liquidTempC } = feed;
   const format = useFormat();
   const inProgress = useInProgress(feed);
@@ -34,10 +35,16 @@ export function BottleRow({ feed }: { feed: Feed }) {
       onPress={() => router.navigate(`/feed/${feed.id}`)}
     />
   );
-}
+});
 
 /** A breastfeed has no more to show than its row, so a tap goes straight to editing it. */
-export function BreastRow({ feed, onEdit }: { feed: Feed; onEdit: () => void }) {
+export const BreastRow = memo(function BreastRow({
+  feed,
+  onEdit,
+}: {
+  feed: Feed;
+  onEdit: (feed: Feed) => void;
+}) {
   const format = useFormat();
   const { mine, name } = useAuthor(feed);
   const title = listed(format.time(feed.startAt), t('feeding.source.breast'));
@@ -50,7 +57,7 @@ export function BreastRow({ feed, onEdit }: { feed: Feed; onEdit: () => void }) 
       detail={mine ? duration : `${duration} · ${t('sessions.by', { name })}`}
       right={mine && <Icon name="pencil-outline" size={20} color="muted" />}
       accessibilityLabel={`${title}, ${duration}, ${t('common.edit')}`}
-      onPress={mine ? onEdit : undefined}
+      onPress={mine ? () => onEdit(feed) : undefined}
     />
   );
-}
+});

@@ -33,10 +33,10 @@ function Feeds() {
   const days = useFeedDays(period.range.to);
   const latest = useLatestSessions().data?.feeds;
   const noneYet = latest?.length === 0;
-  const [sheet, setSheet] = useState<{ stored?: Feed } | null>(null);
+  const [sheet, setSheet] = useState<Feed | 'new' | null>(null);
   const add = () => {
     period.show(period.lived.to);
-    setSheet({});
+    setSheet('new');
   };
 
   return (
@@ -65,15 +65,13 @@ function Feeds() {
         query={days}
         summaryOf={(day) => totalsInWords(day, format)}
         renderSession={(feed) =>
-          feed.source === 'bottle' ? (
-            <BottleRow feed={feed} />
-          ) : (
-            <BreastRow feed={feed} onEdit={() => setSheet({ stored: feed })} />
-          )
+          feed.source === 'bottle' ? <BottleRow feed={feed} /> : <BreastRow feed={feed} onEdit={setSheet} />
         }
         empty={noneYet ? <NoneYet subject="feeding" /> : <NothingEarlier period={period} />}
       />
-      {sheet && <BreastfeedSheet stored={sheet.stored} onClose={() => setSheet(null)} />}
+      {sheet && (
+        <BreastfeedSheet stored={sheet === 'new' ? undefined : sheet} onClose={() => setSheet(null)} />
+      )}
     </>
   );
 }

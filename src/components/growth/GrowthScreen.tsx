@@ -40,8 +40,8 @@ export function GrowthScreen() {
   const query = useMeasurements();
   const measurements = (!query.isError && query.data) || [];
   const [measure, setMeasure] = useState<Measure>('weightKg');
-  const [sheet, setSheet] = useState<{ stored?: Measurement } | null>(null);
-  const add = () => setSheet({});
+  const [sheet, setSheet] = useState<Measurement | 'new' | null>(null);
+  const add = () => setSheet('new');
   const showChartOf = (saved: Measures) =>
     setMeasure([measure, ...MEASURES].find((name) => saved[name] !== null) ?? measure);
 
@@ -94,13 +94,17 @@ export function GrowthScreen() {
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === measurements.length - 1}>
-            <MeasurementRow measurement={item} onEdit={() => setSheet({ stored: item })} />
+            <MeasurementRow measurement={item} onEdit={setSheet} />
           </CardSlice>
         )}
         ListFooterComponent={Credit}
       />
       {sheet && (
-        <MeasurementSheet stored={sheet.stored} onSaved={showChartOf} onClose={() => setSheet(null)} />
+        <MeasurementSheet
+          stored={sheet === 'new' ? undefined : sheet}
+          onSaved={showChartOf}
+          onClose={() => setSheet(null)}
+        />
       )}
     </>
   );

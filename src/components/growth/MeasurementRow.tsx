@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Icon, ListRow, Row, Text } from '@/components/shared';
 import { useBaby } from '@/context/baby';
@@ -25,13 +26,19 @@ function Value({ measurement, measure }: { measurement: Measurement; measure: Me
   );
 }
 
-export function MeasurementRow({ measurement, onEdit }: { measurement: Measurement; onEdit: () => void }) {
+export const MeasurementRow = memo(function MeasurementRow({
+  measurement,
+  onEdit,
+}: {
+  measurement: Measurement;
+  onEdit: (measurement: Measurement) => void;
+}) {
   const { birthDate } = useBaby();
   const format = useFormat();
   const { mine, name } = useAuthor(measurement);
   return (
     <ListRow
-      onPress={mine ? onEdit : undefined}
+      onPress={mine ? () => onEdit(measurement) : undefined}
       title={
         <Row spread>
           <Text variant="strong" style={styles.date}>
@@ -64,6 +71,6 @@ export function MeasurementRow({ measurement, onEdit }: { measurement: Measureme
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ date: { flexShrink: 0, maxWidth: '75%' }, values: { paddingTop: 4 } });

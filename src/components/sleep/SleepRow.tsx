@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RowScore } from '@/components/sessions/RowScore';
 import { Column, ListRow, Row, Text } from '@/components/shared';
@@ -11,7 +12,7 @@ import { t } from '@/locales';
 import { StageBar } from './stages';
 
 /** A sleep across midnight is listed under both days, and says how much of it counts toward this one. */
-export function SleepRow({ sleep, day }: { sleep: Sleep; day: Day }) {
+export const SleepRow = memo(function SleepRow({ sleep, day }: { sleep: Sleep; day: Day }) {
   const format = useFormat();
   const inProgress = useInProgress(sleep);
   const duration = format.duration(minutesOf(sleep));
@@ -43,6 +44,6 @@ export function SleepRow({ sleep, day }: { sleep: Sleep; day: Day }) {
       onPress={() => router.navigate(`/sleep-session/${sleep.id}`)}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ detail: { paddingTop: 4 } });

@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLatestSessions } from '@/hooks/useLatest';
 import { useToday } from '@/hooks/useNow';
 import { usePeriod } from '@/hooks/usePeriod';
-import { useSleepDays, useSleepFigures } from '@/hooks/useSessions';
+import { useSleepDays, useSleepFigures, useSleepScores } from '@/hooks/useSessions';
 import { t } from '@/locales';
 import { SleepRow } from './SleepRow';
 import { StageLegend } from './stages';
@@ -34,7 +34,7 @@ function SleepHeader() {
 function Sleeps() {
   const format = useFormat();
   const period = usePeriod('week');
-  const figures = useSleepFigures(period.range);
+  const figures = useSleepScores(period.range);
   const days = useSleepDays(period.range.to);
   const noneYet = useLatestSessions().data?.sleep === null;
 

@@ -1,9 +1,13 @@
 import { sum } from 'd3-array';
 import fc from 'fast-check';
 import { daySpan, dayStart, MINUTE } from '@/lib/days';
-import { minutesOf, overlapOf } from '@/lib/figures';
+import { frameOf, minutesOf, overlapOf, valuesOf } from '@/lib/figures';
 import { feeds, sleeps } from '@/lib/records';
+import { readSleepFigures } from '@/services/figures';
 import { readFeedDays, readSleepDays } from '@/services/sessionDays';
+import { readSleepScores } from '@/services/sleepScores';
+import { playRecording } from '../../../dev/recording';
+import { demoBaby } from '../../../dev/demoBaby';
 import { openTestStore } from '../../support/store';
 
 const baby = { id: 'mira', birthDate: '2026-03-20' };
@@ -81,4 +85,21 @@ test('the first page is no longer with a year stored than with a week', async ()
     for (const read of [readFeedDays, readSleepDays])
       expect((await page(store, read)).days.length).toBeLessThanOrEqual(4);
   }
+});
+
+test("the Sleep tab's scores and part days are the report's", async () => {
+  const store = await openTestStore();
+  const { now } = store.clock;
+  const { baby, range } = await playRecording(
+    store,
+    demoBaby(now, { days: 12, bottlePacketsFrom: Infinity }),
+  );
+  const [screen, report] = await Promise.all(
+    [readSleepScores, readSleepFigures].map(async (read) => {
+      const { whole, series } = await store.read((db) => read(db, baby.id, frameOf(baby, range, now)));
+      return valuesOf([whole, ...series], ({ score }) => score);
+    }),
+  );
+  expect(screen).toEqual(report);
+  expect(screen.filter(({ part, value }) => part && value > 0).length).toBeGreaterThan(1);
 });
