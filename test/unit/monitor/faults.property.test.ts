@@ -5,6 +5,9 @@ import { CALM, pass, startPhone } from '../../support/monitor';
 
 const RUNS = Number(process.env.PROPERTY_RUNS ?? 20);
 
+/** The protocol's least: a known seq within 2 s of its stamp counts as a repeat. */
+const RESTART_TAKES = 2 * SECOND;
+
 const GARBLES = {
   none: (packets) => packets,
   twice: (packets) => packets.flatMap((packet) => [packet, packet]),
@@ -38,7 +41,10 @@ async function play(phone, sensor, period, reading, steps) {
     repeat: (back) => made.length > 0 && sensor.transmit(made.at(-1 - (back % Math.min(made.length, 5)))),
     leave: () => sensor.setInReach(false),
     return: () => sensor.setInReach(true),
-    restartCounter: () => sensor.restart(),
+    restartCounter() {
+      jest.setSystemTime(Date.now() + RESTART_TAKES);
+      sensor.restart();
+    },
     garble: (name) => (sensor.garbleBackfill = GARBLES[name]),
     cutBackfill: (after) => (sensor.cutBackfillAfter = after),
     stayAway,
