@@ -95,7 +95,7 @@ test('a day of the real year agrees on Today, Insights, Feeding, Sleep and the P
   await openTab(page, 'Feeding');
   await expect.poll(shown(page)).toContain('Today 10 feeds · 118 ml · 343 min breast');
   await openTab(page, 'Sleep');
-  await expect.poll(shown(page)).toMatch(/8 h 44 min of sleep so far today.*Today 8 h 44 min of sleep/);
+  await expect.poll(shown(page)).toMatch(/8 h 44 min slept so far today.*Today 8 h 44 min of sleep/);
 
   await test.step('scrolling reads earlier pages', async () => {
     await page.mouse.move(200, 600);

@@ -1,6 +1,6 @@
 export const sleep = {
   title: 'Sleep',
-  soFarToday: 'of sleep so far today',
+  soFarToday: 'slept so far today',
   dayTotal: '{{duration}} of sleep',
   asleepSince: 'Asleep since {{time}}',
   soFar: '{{duration}} so far',
