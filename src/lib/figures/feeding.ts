@@ -122,7 +122,6 @@ function sumDay(date: Day, partial: boolean, feeds: FeedRow[]) {
 type DaySums = ReturnType<typeof sumDay>;
 
 function statsOf(all: DaySums[], averaged: DaySums[]): FeedingStats {
-  const perDay = (key: keyof FeedingTotals) => totalOf(averaged, key) / averaged.length;
   const totals = {
     feeds: totalOf(all, 'feeds'),
     bottleFeeds: totalOf(all, 'bottleFeeds'),
@@ -130,6 +129,8 @@ function statsOf(all: DaySums[], averaged: DaySums[]): FeedingStats {
     bottleMl: totalOf(all, 'bottleMl'),
     breastMin: totalOf(all, 'breastMin'),
   };
+  const perDay = (key: keyof FeedingTotals) =>
+    (averaged.length === all.length ? totals[key] : totalOf(averaged, key)) / averaged.length;
   const bottle = (): BottleStats => ({
     mlPerDay: perDay('bottleMl'),
     feedsPerDay: perDay('bottleFeeds'),

@@ -31,7 +31,7 @@ const without = (sleep: SleepRow, part: StageMinutes): StageMinutes => ({
 });
 
 /** A sleep before and after an instant inside it. Without a hypnogram, its stages are shared out in proportion. */
-export function splitSleep(sleep: SleepRow, at: number): [before: SleepRow, after: SleepRow] {
+function splitSleep(sleep: SleepRow, at: number): [before: SleepRow, after: SleepRow] {
   const minute = Math.round((at - sleep.startAt) / MINUTE);
   const before = { startAt: sleep.startAt, endAt: at, stages: sleep.stages?.slice(0, minute) ?? null };
   const after = { startAt: at, endAt: sleep.endAt, stages: sleep.stages?.slice(minute) ?? null };

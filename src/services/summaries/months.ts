@@ -1,5 +1,4 @@
 import { sum } from 'd3-array';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import { and, eq, gt, lt, min } from 'drizzle-orm';
 import type { Span } from '@/lib/days';
 import { periodsOf, spanOfDays } from '@/lib/figures/frame';
@@ -9,12 +8,18 @@ import { VITALS } from '@/lib/samples';
 import { countReadings, type VitalReadings, type VitalSummary } from '@/lib/summaries';
 import type { Db, Tx } from '../store';
 import { vitalDays, vitalMonths } from '../store/tables/summaries';
-import { daysTouching } from './days';
+import { daysTouching, isSameSpan } from './days';
 import { readSummaries } from './read';
 
 type DayTotals = (Pick<VitalSummary, 'totals'> | null)[];
 
-const poolsIn = (babyId: string, { startAt, endAt }: Span) =>
+function monthAround(instant: number): Span {
+  const date = new Date(instant);
+  const firstOf = (month: number) => new Date(date.getFullYear(), month).getTime();
+  return { startAt: firstOf(date.getMonth()), endAt: firstOf(date.getMonth() + 1) };
+}
+
+export const poolsIn = (babyId: string, { startAt, endAt }: Span) =>
   and(eq(vitalMonths.babyId, babyId), lt(vitalMonths.startAt, endAt), gt(vitalMonths.endAt, startAt));
 
 const poolStored = async (db: Db, babyId: string, days: DaySpan[]) =>
@@ -29,11 +34,9 @@ async function readMonths(db: Db, babyId: string, days: DaySpan[], totals: DayTo
   return periodsOf(days, 'month').flatMap((month) => {
     const inMonth = <Entry>(entries: Entry[]) => entries.slice(month.offset, month.offset + month.days);
     const readings = sum(inMonth(totals), (day) => day && countReadings(day.totals));
-    // Samples are only ever added, so a pool that spans the days and has as many readings has the same ones.
-    const pool = pools.find(
-      (stored) =>
-        stored.startAt <= month.startAt && stored.endAt >= month.endAt && stored.readings === readings,
-    );
+    const whole = monthAround(month.startAt);
+    // Samples are only ever added, so a pool with as many readings as these days has the same ones.
+    const pool = pools.find((stored) => isSameSpan(stored, whole) && stored.readings === readings);
     return readings > 0 ? [{ days: inMonth(days), readings, pool }] : [];
   });
 }
@@ -64,12 +67,12 @@ async function poolMonths({ db }: Tx, babyId: string, days: DaySpan[]): Promise<
 
 /** Stores a pool of each past month, which spares a long report from going through every hour of its days. */
 export async function poolPastMonths(tx: Tx): Promise<void> {
-  const endAt = startOfMonth(tx.now).getTime();
+  const endAt = monthAround(tx.now).startAt;
   const babies = await tx.db
     .select({ babyId: vitalDays.babyId, first: min(vitalDays.startAt) })
     .from(vitalDays)
     .where(lt(vitalDays.startAt, endAt))
     .groupBy(vitalDays.babyId);
   for (const { babyId, first } of babies)
-    await poolMonths(tx, babyId, daysTouching({ startAt: startOfMonth(first!).getTime(), endAt }));
+    await poolMonths(tx, babyId, daysTouching({ startAt: monthAround(first!).startAt, endAt }));
 }

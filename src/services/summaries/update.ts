@@ -6,9 +6,9 @@ import type { Sample } from '@/lib/samples';
 import { addSamples, emptySummary, type DaySummary } from '@/lib/summaries';
 import type { Db, Store, Tx } from '../store';
 import { reaching } from '../store/reaching';
-import { stageDays, vitalDays } from '../store/tables/summaries';
+import { stageDays, vitalDays, vitalMonths } from '../store/tables/summaries';
 import { daysTouching, isSameSpan, summarizeStored, type SummaryTable } from './days';
-import { poolPastMonths } from './months';
+import { poolPastMonths, poolsIn } from './months';
 
 const isDay = (table: SummaryTable, babyId: string, day: Span | SummaryTable) =>
   and(eq(table.babyId, babyId), eq(table.startAt, day.startAt), eq(table.endAt, day.endAt));
@@ -43,6 +43,7 @@ async function updateDay({ db }: Tx, babyId: string, day: Span, summary: DaySumm
 /** Replaces a day that another zone cut with the days that hold its samples here. Gives those days. */
 async function recutDay(tx: Tx, babyId: string, old: Span): Promise<Span[]> {
   await removeDay(tx, babyId, old);
+  await tx.db.delete(vitalMonths).where(poolsIn(babyId, old));
   const days = daysTouching(old);
   for (const day of days) {
     await removeDay(tx, babyId, day);

@@ -16,7 +16,7 @@ const simulate = (seed) => [
     seed,
     birthDate: '2026-09-14',
     sex: 'female',
-    from: Date.parse('2026-12-26T18:00'),
+    from: Date.parse('2026-12-27T12:00'),
     to: Date.parse(NOW),
     bottlePacketsFrom: Date.parse('2026-12-30T12:00'),
   }),

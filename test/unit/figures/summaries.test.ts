@@ -119,3 +119,16 @@ it('are pooled by month, and a pool is passed over once a late packet or a new z
   await recutSummaries(store);
   expect(await pooledWhileRight()).toEqual([4, 1, 2]);
 });
+
+it('never give the typical day by the clock of another zone’s pool', async () => {
+  setZone('Europe/London');
+  const now = Date.parse('2026-11-05T12:00Z');
+  const { store, babyId, backfill } = await openNursery({ now });
+  await backfill(bodyPackets(Date.parse('2026-10-24T08:00Z'), heartRates(130)));
+  await recutSummaries(store);
+  setZone('UTC');
+  const { vitals } = await store.read((db) =>
+    appFigures(db, { id: babyId, birthDate: '2026-06-05' }, RANGE, now),
+  );
+  expect(vitals.heartRate.typicalDay.findIndex(Boolean)).toBe(8);
+});
