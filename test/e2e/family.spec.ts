@@ -36,7 +36,7 @@ test('a caregiver joins by code, gets the same report, and loses the baby on rem
   phone,
 }) => {
   const now = Date.now();
-  const parent = await createParent({ days: 2, upload: 'all', now });
+  const parent = await createParent({ days: 1, upload: 'all', now });
   const [anna, sam] = await Promise.all([
     phone(parent, { before: collectPrints, permissions: ['clipboard-read', 'clipboard-write'] }),
     phone(null, { before: collectPrints }),
@@ -80,7 +80,7 @@ test('a parent adds a premature twin, corrects her name, switches between the tw
   await fill(page, { 'Due date': shiftDay(parent.baby.birthDate, 90) });
   await expect(page.getByRole('alert')).toHaveCount(0);
   await tap(page, 'Continue');
-  await expect(heading(page, 'Pair Zoe’s sensors')).toBeVisible();
+  await expect(heading(page, 'Pair a sensor')).toBeVisible();
   await tap(page, 'Back');
 
   await tap(page, 'Settings');

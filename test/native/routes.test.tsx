@@ -65,7 +65,7 @@ const SIGNED_IN = {
   'notes/[id]': { '/notes/rash': /Edit note/, '/notes/new': /New note/ },
   insights: { '/insights': /Playing/ },
   notify: { '/notify': /Save limits/ },
-  pairing: { '/pairing': /Pair Mira’s sensors/ },
+  pairing: { '/pairing': /Pair a sensor/, '/pairing?first=1': /Pair Mira’s sensors/ },
   settings: { '/settings': /anna@example.com/ },
   'add-baby': { '/add-baby': /Birth date/ },
   '+not-found': { '/nowhere': /Last feed/ },

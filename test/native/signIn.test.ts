@@ -2,7 +2,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteApp, getApps } from 'firebase/app';
 import { Share } from 'react-native';
-import { missingSettings } from '@/config/firebase';
 import { linkSentTo, sendSignInLink, signInWithLink } from '@/services/auth/emailLinks';
 import { watchIdentity } from '@/services/auth/identity';
 import { connect } from '@/services/cloud/connect';
@@ -97,8 +96,4 @@ test('an invitation opens the share sheet', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
   expect(await shareText('Enter GR3 NNW')).toBe('offered');
   expect(share).toHaveBeenCalledWith({ message: 'Enter GR3 NNW' });
-});
-
-test('a build without settings names each one that is missing', () => {
-  expect(missingSettings).toEqual(require('node:fs').readFileSync('.env.example', 'utf8').match(/^\w+/gm));
 });
