@@ -32,7 +32,8 @@ export const findDeletedAccounts = onCall(async (request): Promise<CallResults['
 
 export const onBabyCreated = onDocumentCreated(
   { document: 'babies/{babyId}', retry: true },
-  ({ params, data }) => admitParent(params.babyId, data?.get('ownerId')),
+  // Deleting a document that is already gone can come as an event with nothing in it.
+  ({ params, data }) => data?.exists && admitParent(params.babyId, data.get('ownerId')),
 );
 
 export const onBabyDeleted = onDocumentWritten(
