@@ -21,7 +21,7 @@ test('a save is stamped, stored as typed and queued once', async () => {
 
 test('an unchanged record is not written again', async () => {
   const store = await openTestStore();
-  const flow = { id: 'f1', babyId: 'b1', sensorId: 's1', packed: Uint8Array.of(1, 2, 3) };
+  const flow = { id: 'f1', babyId: 'b1', sensorId: 's1', packed: 'AAAA' };
   const saveBoth = () =>
     store.write(async (tx) => [await saveRecord(tx, 'note', note), await saveRecord(tx, 'flow', flow)]);
   const first = await saveBoth();
