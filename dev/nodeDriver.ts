@@ -1,9 +1,6 @@
 import Database from 'better-sqlite3';
 import type { SqlDriver, SqlValue } from '@/services/store';
 
-// The app gets blobs as plain Uint8Arrays, not as Buffers.
-const asInApp = (value: SqlValue) => (Buffer.isBuffer(value) ? new Uint8Array(value) : value);
-
 /** The app's store in Node, for tools and tests. Takes a file, a serialized database, or nothing. */
 export function nodeDriver(
   source: string | Buffer = ':memory:',
@@ -20,9 +17,7 @@ export function nodeDriver(
         statement.run(...params);
         return [];
       }
-      const rows = statement.raw().all(...params);
-      const hasBlobs = statement.columns().some((column) => column.type?.toLowerCase() === 'blob');
-      return hasBlobs ? rows.map((row) => row.map(asInApp)) : rows;
+      return statement.raw().all(...params);
     },
     async close() {
       database.close();

@@ -3,8 +3,6 @@ import { t } from '@/locales';
 import { MAX_NOTE_LENGTH, photoShape } from './records';
 
 const attachmentShape = photoShape.pick({ id: true, babyId: true, width: true, height: true });
-/** A photo whose file is on the phone, whether or not its note has been saved. */
-export type Attachment = z.infer<typeof attachmentShape>;
 
 /** A note as it stands in the editor. It is stored at each change, so that a killed app loses nothing. */
 export const noteDraftShape = z.object({

@@ -4,7 +4,6 @@ import { dateFormats } from './dates';
 import { numberFormats } from './numbers';
 import { quantityFormats } from './quantities';
 
-export type { DateStyle } from './dates';
 export type { Part } from './quantities';
 
 export interface FormatSettings {

@@ -1,4 +1,4 @@
-import { customType, integer, text } from 'drizzle-orm/sqlite-core';
+import { integer, text } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 
 /** What every synced record carries. The later `updatedAt` wins a conflict; the owner never changes. */
@@ -11,9 +11,6 @@ export const owned = () => ({
 export const ofBaby = () => ({ ...owned(), babyId: text().notNull() });
 
 export const flag = () => integer({ mode: 'boolean' }).notNull();
-
-// Drizzle's own blob column needs Buffer, which phones and browsers lack.
-export const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });
 
 export const dayShape = z.iso.date();
 

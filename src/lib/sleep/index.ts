@@ -1,2 +1,2 @@
 export * from './sessions';
-export { countStages, sleepScore, stageSpans, type StageMinutes, type StageSpan } from './stages';
+export { countStages, sleepScore, stageSpans, type StageMinutes } from './stages';

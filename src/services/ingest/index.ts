@@ -1,6 +1,6 @@
 export { readActivity } from './activity';
-export { deleteFeed, readFlow, rescoreFeeds, restoreFeed, type DeletedFeed } from './feedRecords';
-export { ingestPackets, settle, type Ingested } from './packets';
+export { deleteFeed, readFlow, rescoreFeeds, restoreFeed } from './feedRecords';
+export { ingestPackets, settle } from './packets';
 export { placeSamples } from './pulled';
 export { backfillFrom } from './runs';
 export { readSampleBlock, readSamples, sampleBlockId } from './samples';

@@ -1,4 +1,4 @@
-export type SqlValue = string | number | Uint8Array | null;
+export type SqlValue = string | number | null;
 
 /** One SQLite connection: expo-sqlite in the app, better-sqlite3 in tools and tests. */
 export interface SqlDriver {
