@@ -19,24 +19,29 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   getPendingResultAsync: jest.fn(),
 }));
+const mockUnreleased = new Set();
 // A 12-megapixel picture that takes half a byte a pixel, so that the first size tried is too large.
 jest.mock('expo-image-manipulator', () => {
-  const context = (size) => ({
-    resize: context,
-    renderAsync: async () => ({
+  function native(object) {
+    mockUnreleased.add(object);
+    return Object.assign(object, { release: () => mockUnreleased.delete(object) });
+  }
+  function manipulate() {
+    let size = { width: 4000, height: 3000 };
+    const saveAsync = async () => ({
       ...size,
-      release() {},
-      saveAsync: async () => ({
-        ...size,
-        uri: 'file:///cache/small.jpg',
-        base64: Buffer.alloc((size.width * size.height) / 2).toString('base64'),
-      }),
-    }),
-  });
-  return {
-    SaveFormat: { JPEG: 'jpeg' },
-    ImageManipulator: { manipulate: () => context({ width: 4000, height: 3000 }) },
-  };
+      uri: 'file:///cache/small.jpg',
+      base64: Buffer.alloc((size.width * size.height) / 2).toString('base64'),
+    });
+    return native({
+      resize(to) {
+        size = to;
+        return this;
+      },
+      renderAsync: async () => native({ ...size, saveAsync }),
+    });
+  }
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
 });
 
 const baby = { id: 'mira', name: 'Mira' };
@@ -87,6 +92,7 @@ test('the text and the photo both survive Android killing the app behind the cam
   const [[uri, jpeg], ...others] = disk.files;
   expect([uri, others]).toEqual([`file:///documents/accounts/anna/mira/photos/${photo.id}.jpg`, []]);
   expect(jpeg.length).toBeLessThanOrEqual(MAX_PHOTO_BYTES);
+  expect(mockUnreleased.size).toBe(0);
 });
 
 test.each([
