@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { t } from '@/locales';
 import { space } from '@/theme';
@@ -30,12 +30,14 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
     asked?.resolve(yes);
     setAsked(null);
   };
+  // On iOS Paper gives this to an inner view, where a percentage is of the dialog's own height and clips it.
+  const maxHeight = 0.85 * useWindowDimensions().height;
 
   return (
     <ConfirmContext value={confirm}>
       {children}
       {asked && (
-        <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
+        <Dialog visible onDismiss={() => answer(false)} style={[styles.dialog, { maxHeight }]}>
           <ScrollView role="alertdialog" aria-modal aria-label={asked.title} alwaysBounceVertical={false}>
             <Column style={styles.content}>
               <Text variant="heading" role="heading">
@@ -65,7 +67,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: '88%', maxWidth: 400, maxHeight: '90%', marginHorizontal: 0, alignSelf: 'center' },
+  dialog: { width: '88%', maxWidth: 400, marginHorizontal: 0, alignSelf: 'center' },
   content: { paddingHorizontal: space.xl, paddingBottom: space.xl },
   buttons: { paddingTop: space.sm },
 });
