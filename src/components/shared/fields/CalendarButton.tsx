@@ -29,7 +29,8 @@ export function CalendarButton({
   const { colors } = useTheme();
   const [draft, setDraft] = useState<Date | null>(null);
   const minimumDate = min ? parseISO(min) : undefined;
-  const maximumDate = max ? endOfDay(parseISO(max)) : undefined;
+  // The picker throws at crossed bounds, and west of the parent a newborn's birth date can be tomorrow.
+  const maximumDate = max ? endOfDay(latest([parseISO(max), minimumDate ?? 0])) : undefined;
   const limits = { mode, minimumDate, maximumDate };
 
   const choose = (date: Date) => {

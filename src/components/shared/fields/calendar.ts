@@ -17,6 +17,9 @@ export interface CalendarButtonProps extends PropsWithChildren {
   style: StyleProp<ViewStyle>;
 }
 
-/** Noon exists on every date, and every time exists on a date without a clock change. */
+/**
+ * Noon exists on every date, and every time exists on a date without a clock change. That date is a recent one:
+ * Hermes gives every year today's offset from UTC, while the phone's picker knows the zone's history.
+ */
 export const toPickerDate = (mode: 'date' | 'time', value: string) =>
-  parseISO(mode === 'date' ? `${value}T12:00` : `2001-01-10T${value}`);
+  parseISO(mode === 'date' ? `${value}T12:00` : `${new Date().getFullYear()}-01-10T${value}`);
