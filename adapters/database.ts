@@ -1,7 +1,6 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlDriver } from '@/services/store';
-import { databaseName, expoDriver } from '@/services/store/expoDriver';
+import { expoDriver, openExpoDatabase } from '@/services/store/expoDriver';
 
 export async function openDatabase(userId: string): Promise<SqlDriver> {
-  return expoDriver(await openDatabaseAsync(databaseName(userId)));
+  return expoDriver(await openExpoDatabase(userId));
 }

@@ -1,11 +1,6 @@
-import {
-  backupDatabaseAsync,
-  deserializeDatabaseAsync,
-  openDatabaseAsync,
-  type SQLiteDatabase,
-} from 'expo-sqlite';
+import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { SqlDriver } from '@/services/store';
-import { databaseName, expoDriver } from '@/services/store/expoDriver';
+import { expoDriver, openExpoDatabase } from '@/services/store/expoDriver';
 
 async function copySeed(userId: string, destDatabase: SQLiteDatabase): Promise<void> {
   const response = await fetch(`/seeds/${userId}.db`);
@@ -18,7 +13,7 @@ async function copySeed(userId: string, destDatabase: SQLiteDatabase): Promise<v
 
 /** Opens the account's database, which at first is a copy of the one that the demo or a test prepared. */
 export async function openDatabase(userId: string): Promise<SqlDriver> {
-  const database = await openDatabaseAsync(databaseName(userId));
+  const database = await openExpoDatabase(userId);
   if (!(await database.getFirstAsync('select 1 from sqlite_master'))) await copySeed(userId, database);
   return expoDriver(database);
 }

@@ -4,8 +4,8 @@ import type { Sensor } from '@/lib/records';
 import { batteryStep } from '@/lib/sensors';
 import { backfillFrom, ingestPackets, settle } from '../ingest';
 import type { SensorGreeting, SensorLink } from '../sensorLink';
-import { findRecord, type Store, type Tx } from '../store';
-import { backfillInChunks, type SlowLane } from './backfill';
+import { findRecord, type Store, type Tx, type WriteOptions } from '../store';
+import { backfillInChunks } from './backfill';
 import { oneAtATime } from './oneAtATime';
 import { addressOf, handoverOf, updateSensor } from './pairing';
 
@@ -28,7 +28,6 @@ interface ChannelOptions {
   store: Store;
   link: SensorLink;
   clock: () => number;
-  slowLane: SlowLane;
   onChange(): void;
 }
 
@@ -36,7 +35,7 @@ export type Channel = ReturnType<typeof openChannel>;
 
 /** Carries one sensor's packets from the link into the store. */
 export function openChannel(sensor: Sensor, address: string | null, options: ChannelOptions) {
-  const { store, link, clock, slowLane } = options;
+  const { store, link, clock } = options;
   const { id, kind, hardwareId } = sensor;
   const openedAt = clock();
   const state: ChannelState = {
@@ -60,13 +59,16 @@ export function openChannel(sensor: Sensor, address: string | null, options: Cha
     options.onChange();
   }
 
-  async function save<T>(job: (tx: Tx, saved: Sensor) => Promise<T>): Promise<T | undefined> {
+  async function save<T>(
+    job: (tx: Tx, saved: Sensor) => Promise<T>,
+    how?: WriteOptions,
+  ): Promise<T | undefined> {
     try {
       return await store.write(async (tx) => {
         // A packet can be on its way while the sensor is unpaired or its baby deleted.
         const saved = await findRecord(tx.db, 'sensor', id);
         return saved && saved.state !== 'unpaired' ? job(tx, saved) : undefined;
-      });
+      }, how);
     } catch (error) {
       console.warn('Sensor data could not be saved', error);
       failures += 1;
@@ -94,7 +96,7 @@ export function openChannel(sensor: Sensor, address: string | null, options: Cha
     const after = await save((tx) => backfillFrom(tx.db, id, tx.now));
     // Chunks can still be waiting when the next connection finds the clock right.
     const ahead = clockAhead;
-    const saveChunk = (texts: string[]) => slowLane(() => save((tx) => ingestHistory(tx, texts, ahead)));
+    const saveChunk = (texts: string[]) => save((tx) => ingestHistory(tx, texts, ahead));
     if (after !== undefined) await backfillInChunks(session, after, saveChunk);
     caughtUpAt = clock();
     update({ catchingUp: false, cannotSave: failures > failuresBefore });
@@ -103,15 +105,18 @@ export function openChannel(sensor: Sensor, address: string | null, options: Cha
   async function onLivePacket(packet: Packet) {
     const heardAt = clock();
     const batteryPct = packet.bat ?? state.batteryPct;
-    const result = await save(async (tx, saved) => {
-      const ingested = await ingestPackets(tx, id, [{ ...packet, heardAt }]);
-      if (!ingested.stored) return undefined;
-      lastSeenAt = heardAt;
-      if (batteryStep(batteryPct) !== batteryStep(saved.batteryPct)) {
-        await updateSensor(tx, id, { batteryPct, lastSeenAt });
-      }
-      return ingested;
-    });
+    const result = await save(
+      async (tx, saved) => {
+        const ingested = await ingestPackets(tx, id, [{ ...packet, heardAt }]);
+        if (!ingested.stored) return undefined;
+        lastSeenAt = heardAt;
+        if (batteryStep(batteryPct) !== batteryStep(saved.batteryPct)) {
+          await updateSensor(tx, id, { batteryPct, lastSeenAt });
+        }
+        return ingested;
+      },
+      { urgent: true },
+    );
     if (!result) return;
     update({ batteryPct, clockWrong: result.clockWrong });
     if (result.gap) await catchUp();

@@ -14,7 +14,6 @@ import {
 import type { RadioState, SensorLink } from '../sensorLink';
 import type { Db } from '../store';
 import { samples } from '../store/tables/samples';
-import { createSlowLane } from './backfill';
 import { openChannel, type Channel } from './channel';
 import { createNotifier, type NotifierOptions } from './notifier';
 import { oneAtATime } from './oneAtATime';
@@ -42,7 +41,6 @@ export function startMonitor(options: MonitorOptions) {
   const changes = mitt<{ change: Overview }>();
   const channels = new Map<string, Channel>();
   const notify = createNotifier(options);
-  const slowLane = createSlowLane(store);
   const startedAt = clock();
   let overview: Overview | null = null;
   let radio: RadioState | null = null;
@@ -64,10 +62,7 @@ export function startMonitor(options: MonitorOptions) {
   async function connect(db: Db, own: Sensor[]) {
     for (const sensor of own.filter(({ id }) => !channels.has(id))) {
       const address = await addressOf(sensor).read(db);
-      channels.set(
-        sensor.id,
-        openChannel(sensor, address, { store, link, clock, slowLane, onChange: review }),
-      );
+      channels.set(sensor.id, openChannel(sensor, address, { store, link, clock, onChange: review }));
       // A phone without sensors of its own never touches Bluetooth, and so is never asked for it.
       stopWatchingRadio ??= link.watchRadio((state) => {
         radio = state;

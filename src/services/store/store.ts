@@ -13,6 +13,11 @@ export interface Tx {
   now: number;
 }
 
+export interface WriteOptions {
+  /** Goes ahead of the jobs that are waiting. For a live reading. */
+  urgent?: boolean;
+}
+
 /**
  * One account's data. Jobs run one at a time, because they share a connection,
  * so a job must use the `db` that it is given and never call the store again.
@@ -22,7 +27,7 @@ export interface Store {
   /** `tablesRead` collects the tables that the job reads, for a caller that waits for them to change. */
   read<T>(job: (db: Db) => PromiseLike<T>, tablesRead?: Set<string>): Promise<T>;
   /** The one writer: rows, what is derived from them and their queue entries commit together or not at all. */
-  write<T>(job: (tx: Tx) => PromiseLike<T>): Promise<T>;
+  write<T>(job: (tx: Tx) => PromiseLike<T>, options?: WriteOptions): Promise<T>;
   /** Calls the listener after each commit with the tables written. Gives a function that stops it. */
   onChange(listener: (tables: ReadonlySet<string>) => void): () => void;
   close(): Promise<void>;
@@ -32,6 +37,9 @@ export interface StoreOptions {
   userId: string;
   clock: () => number;
 }
+
+/** A screen's read may overtake a waiting write, since it is run again after any write to its tables. */
+const PRIORITY = { inTurn: 0, watchedRead: 1, urgentWrite: 2 };
 
 const READ_TABLE = /\b(?:from|join)\s+"?(\w+)/gi;
 const WRITTEN_TABLE = /^\s*(?:insert(?: or \w+)? into|update|delete from)\s+"?(\w+)/gi;
@@ -51,12 +59,19 @@ export async function openStore(driver: SqlDriver, { userId, clock }: StoreOptio
 
   return {
     userId,
-    read: (job, tablesRead = new Set()) =>
-      queue.runExclusive(async () => job(noting(READ_TABLE, tablesRead))),
-    async write(job) {
+    read: (job, tablesRead) =>
+      queue.runExclusive(
+        async () => job(noting(READ_TABLE, tablesRead ?? new Set())),
+        tablesRead ? PRIORITY.watchedRead : PRIORITY.inTurn,
+      ),
+    async write(job, options) {
       const written = new Set<string>();
-      const result = await queue.runExclusive(() =>
-        inTransaction(driver, async () => job({ db: noting(WRITTEN_TABLE, written), userId, now: clock() })),
+      const result = await queue.runExclusive(
+        () =>
+          inTransaction(driver, async () =>
+            job({ db: noting(WRITTEN_TABLE, written), userId, now: clock() }),
+          ),
+        options?.urgent ? PRIORITY.urgentWrite : PRIORITY.inTurn,
       );
       if (written.size > 0) events.emit('change', written);
       return result;

@@ -91,3 +91,17 @@ test('migrations run once each, a failed one changes nothing, and a newer format
   expect(await driver.query('select x from a', [])).toEqual([[1], [2]]);
   await expect(migrate(driver, steps.slice(0, 1))).rejects.toThrow('newer Pipit');
 });
+
+test('a live reading and then a screen go ahead of jobs that are waiting', async () => {
+  const store = await openTestStore();
+  const order = [];
+  const job = (name) => async () => order.push(name);
+  await Promise.all([
+    store.write(job('running')),
+    store.write(job('backfill')),
+    store.read(job('sync')),
+    store.read(job('screen'), new Set()),
+    store.write(job('live'), { urgent: true }),
+  ]);
+  expect(order).toEqual(['running', 'live', 'screen', 'backfill', 'sync']);
+});
