@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { BleManager } from 'react-native-ble-plx';
 
 import type { FoundSensor, SensorListener, SensorSession, SensorTarget } from '@/services/sensorLink';
@@ -8,7 +9,8 @@ import type { Scanner } from './scanner';
 
 /** The wait after each failure in a row. The first retry needs no timer, which iOS would suspend. */
 const BACK_OFF_MS = [0, 1000, 2000, 4000, 8000, 15_000];
-const LONGEST_BACK_OFF_MS = 30_000;
+/** iOS suspends a woken app within about ten seconds, and with no connection pending nothing wakes it again. */
+const LONGEST_BACK_OFF_MS = Platform.OS === 'ios' ? 4000 : 30_000;
 /** A connection that lasted this long was not a failure. */
 const STEADY_MS = 10_000;
 const LOOK_AROUND_MS = 10_000;
@@ -66,7 +68,7 @@ export function openSession(
         connection = null;
         if (cause === 'anotherSensor') address = null;
         hangUp();
-        const wait = BACK_OFF_MS[failures++] ?? LONGEST_BACK_OFF_MS;
+        const wait = Math.min(BACK_OFF_MS[failures++] ?? Infinity, LONGEST_BACK_OFF_MS);
         if (wait) retry = setTimeout(seek, wait);
         else seek();
       },

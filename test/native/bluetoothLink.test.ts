@@ -95,7 +95,7 @@ describe('the Bluetooth link', () => {
     const { heard } = listenTo(link, body, ADDRESS);
     await pass(100 * SECOND);
     const waits = stack.dials.slice(1).map(({ at }, index) => (at - stack.dials[index].at) / SECOND);
-    expect(waits).toEqual([0, 1, 2, 4, 8, 15, 30, 30]);
+    expect(waits.slice(0, 8)).toEqual(isAndroid ? [0, 1, 2, 4, 8, 15, 30, 30] : [0, 1, 2, 4, 4, 4, 4, 4]);
     stack.refuseConnections = false;
     await pass(30 * SECOND);
     expect(heard.greetings).toHaveLength(1);
