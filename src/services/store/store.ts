@@ -45,8 +45,14 @@ const READ_TABLE = /\b(?:from|join)\s+"?(\w+)/gi;
 const WRITTEN_TABLE = /^\s*(?:insert(?: or \w+)? into|update|delete from)\s+"?(\w+)/gi;
 
 export async function openStore(driver: SqlDriver, { userId, clock }: StoreOptions): Promise<Store> {
-  await driver.exec('pragma journal_mode = wal; pragma foreign_keys = on; pragma busy_timeout = 5000');
-  await migrate(driver);
+  try {
+    await driver.exec('pragma journal_mode = wal; pragma foreign_keys = on; pragma busy_timeout = 5000');
+    await migrate(driver);
+  } catch (error) {
+    // expo-sqlite would share this connection with the retry, and then never let it close or be deleted.
+    await driver.close();
+    throw error;
+  }
   const queue = new Mutex();
   const events = mitt<{ change: ReadonlySet<string> }>();
 

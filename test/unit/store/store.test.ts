@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { failureMessage } from '@/lib/failure';
 import { notes } from '@/lib/records';
-import { findEntry, findRecord, placeEntry, preference, removeRecord, saveRecord } from '@/services/store';
+import {
+  findEntry,
+  findRecord,
+  openStore,
+  placeEntry,
+  preference,
+  removeRecord,
+  saveRecord,
+} from '@/services/store';
 import { migrate } from '@/services/store/migrate';
 import { outbox } from '@/services/store/tables/outbox';
 import { nodeDriver } from '../../../dev/nodeDriver';
@@ -90,6 +98,14 @@ test('migrations run once each, a failed one changes nothing, and a newer format
   await migrate(driver, steps);
   expect(await driver.query('select x from a', [])).toEqual([[1], [2]]);
   await expect(migrate(driver, steps.slice(0, 1))).rejects.toThrow('newer Pipit');
+});
+
+test('a database that cannot be opened is closed again', async () => {
+  const driver = nodeDriver();
+  await driver.exec('pragma user_version = 999');
+  const close = jest.spyOn(driver, 'close');
+  await expect(openStore(driver, { userId: 'anna', clock: Date.now })).rejects.toThrow('newer Pipit');
+  expect(close).toHaveBeenCalledTimes(1);
 });
 
 test('a live reading and then a screen go ahead of jobs that are waiting', async () => {
