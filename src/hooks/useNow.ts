@@ -3,8 +3,9 @@ import { AppState } from 'react-native';
 import { dayOf, SECOND, type Day } from '@/lib/days';
 
 function onTick(listener: () => void) {
-  const timer = setInterval(listener, SECOND);
-  // Timers stop in the background, so a returning parent would first see the time at which they left.
+  // Android's service keeps timers running all night, and each render would be queued until the app returns.
+  const timer = setInterval(() => AppState.currentState !== 'background' && listener(), SECOND);
+  // Otherwise a returning parent would first see the time at which they left.
   const resumed = AppState.addEventListener('change', listener);
   return () => {
     clearInterval(timer);

@@ -45,5 +45,10 @@ export const daySpan = (day: Day): Span => rangeSpan({ from: day, to: day });
 
 export const lastDays = (days: number, to: Day): DayRange => ({ from: shiftDay(to, 1 - days), to });
 
-/** The IANA name of the zone that cuts days. It builds a formatter, so keep it out of loops. */
-export const phoneTimeZone = (): string => Intl.DateTimeFormat().resolvedOptions().timeZone;
+const readTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+// On Hermes, Date stays in the zone that the app started in, while Intl follows the phone.
+const startingZone = 'HermesInternal' in globalThis ? readTimeZone() : null;
+
+/** The IANA name of the zone that cuts days. It may build a formatter, so keep it out of loops. */
+export const phoneTimeZone = (): string => startingZone ?? readTimeZone();
