@@ -2,7 +2,7 @@ import type { PacketMark, SensorSession } from '../sensorLink';
 import { oneAtATime } from './oneAtATime';
 
 /** A live packet waits for the store behind at most one chunk. */
-const CHUNK_PACKETS = 120;
+const CHUNK_PACKETS = 60;
 
 /** Fetches what the sensor holds after a mark and saves it as it comes, also if the link drops midway. */
 export async function backfillInChunks(
