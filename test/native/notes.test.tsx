@@ -1,11 +1,15 @@
+import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
+import { Profiler } from 'react';
 import { NoteEditor } from '@/components/notes/NoteEditor';
+import { NotesScreen } from '@/components/notes/NotesScreen';
 import { MAX_PHOTO_BYTES, notes, photos } from '@/lib/records';
 import { NEW_NOTE, storedDraft } from '@/services/notes/notes';
+import { saveRecord } from '@/services/store';
 import { openTestStore } from '../support/store';
 import { disk, File, Paths, resetDisk } from './support/fakeFileSystem';
-import { press, showScreen } from './support/showScreen';
+import { passTime, press, showScreen } from './support/showScreen';
 
 jest.mock('expo-file-system', () => require('./support/fakeFileSystem'));
 jest.mock('expo-crypto', () => require('node:crypto'));
@@ -108,4 +112,26 @@ test.each([
   await showScreen(<NoteEditor note={(await all(store, notes))[0]} left={null} />, store, baby);
   for (const name of buttons) await press(name);
   expect([await all(store, photos), disk.files.size]).toEqual([[], 0]);
+});
+
+// A list that keeps rendering takes the thread that alerts need.
+test('the list comes to rest at its last note', async () => {
+  const store = await openTestStore();
+  await store.write((tx) =>
+    saveRecord(tx, 'note', { id: 'bath', babyId: baby.id, text: 'Bath', photoIds: [], createdAt: tx.now }),
+  );
+  const onRender = jest.fn();
+  await showScreen(
+    <Profiler id="notes" onRender={onRender}>
+      <NotesScreen />
+    </Profiler>,
+    store,
+    baby,
+  );
+  expect(screen.getByText('Bath')).toBeTruthy();
+
+  onRender.mockClear();
+  fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
+  await passTime();
+  expect(onRender).not.toHaveBeenCalled();
 });

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { BackHeader, Button, EmptyState, ListScreen, QueryView } from '@/components/shared';
 import { useBaby } from '@/context/baby';
 import { useNotes, useNoteWithDraft } from '@/hooks/useNotes';
@@ -9,6 +10,8 @@ import { NoteCard } from './NoteCard';
 export function NotesScreen() {
   const { name } = useBaby();
   const notes = useNotes();
+  // The list reports its end again for each new array.
+  const rows = useMemo(() => notes.data?.pages.flat(), [notes.data]);
   const unfinished = useNoteWithDraft(NEW_NOTE).data?.draft;
   return (
     <ListScreen
@@ -31,10 +34,10 @@ export function NotesScreen() {
           )}
         </QueryView>
       }
-      data={notes.data?.pages.flat()}
+      data={rows}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <NoteCard note={item} />}
-      onEndReached={() => void notes.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => notes.hasNextPage && notes.fetchNextPage({ cancelRefetch: false })}
     />
   );
 }
