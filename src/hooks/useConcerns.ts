@@ -1,15 +1,10 @@
-import { router } from 'expo-router';
-import { useCallback, useContext } from 'react';
-import { useBaby } from '@/context/baby';
+import { useContext } from 'react';
 import { OverviewContext } from '@/context/monitor';
 import { aboutBaby, alertWording, noticeId, noticeWording, type Notice, type Wording } from '@/lib/concerns';
 import { MINUTE } from '@/lib/days';
 import type { Alert } from '@/services/alerts';
-import { showBaby } from '@/services/family/babies';
-import type { Destination } from '@/services/notify/types';
 import { useFormat } from './useFormat';
 import { useNow } from './useNow';
-import { useStoreAction } from './useStoreAction';
 
 export type Concern = Wording & { id: string } & ({ event: Alert } | { notice: Notice });
 
@@ -39,18 +34,4 @@ export function useConcerns(): Concern[] {
     })),
     ...alerts.filter(({ event }) => event.state !== 'open'),
   ];
-}
-
-/** Opens a baby's vital, or their Today screen, switching to that baby first. */
-export function useOpenDestination() {
-  const shownId = useBaby().id;
-  const { mutateAsync: switchTo } = useStoreAction(showBaby);
-  return useCallback(
-    async ({ babyId, metric }: Destination) => {
-      if (babyId !== shownId) await switchTo(babyId);
-      if (metric) router.navigate(`/vital/${metric}`);
-      else router.dismissTo('/');
-    },
-    [shownId, switchTo],
-  );
 }

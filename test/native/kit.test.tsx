@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { Button, DateField, Sheet, TimeField, UiProviders, useToast } from '@/components/shared';
 import { UserContext } from '@/context/account';
 import { BabyContext } from '@/context/baby';
@@ -44,13 +44,28 @@ test('a date field offers whole days between its bounds and gives the local date
   expect(onChange.mock.calls).toEqual([['2026-06-10']]);
 });
 
+test('a date field whose first day is still to come offers that day', async () => {
+  await show(<DateField label="Date" value={null} min="2026-06-16" max="2026-06-15" onChange={jest.fn()} />);
+  expect(await pick('Date', new Date(2026, 5, 16))).toMatchObject({
+    minimumDate: new Date(2026, 5, 16),
+    maximumDate: new Date(2026, 5, 16, 23, 59, 59, 999),
+  });
+});
+
 test('a time field opens on its value and gives a 24-hour time', async () => {
   const onChange = jest.fn();
   await show(<TimeField label="Start" value="02:30" onChange={onChange} />);
   const { value } = await pick('Start', new Date(2026, 5, 10, 21, 5));
 
   expect([value.getHours(), value.getMinutes()]).toEqual([2, 30]);
+  expect(value.getFullYear()).toBe(new Date().getFullYear());
   expect(onChange.mock.calls).toEqual([['21:05']]);
+});
+
+test('a sheet puts away the keyboard of the screen under it', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await show(<Sheet open title="Add" onClose={jest.fn()} />);
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test('a sheet with something typed asks before it closes, also on the back button', async () => {

@@ -1,11 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Icon, makeStyles, Sheet, Text, Touchable } from '@/components/shared';
-import { useConcerns, useOpenDestination, type Concern } from '@/hooks/useConcerns';
+import { useConcerns, type Concern } from '@/hooks/useConcerns';
 import { t } from '@/locales';
 import { notifications } from '@/services/notify/notifications';
-import type { Destination } from '@/services/notify/types';
 import { radius, size, space, tintOf } from '@/theme';
 import { ConcernBanner } from './ConcernBanner';
+import { useOpenDestination } from './useOpenDestination';
 
 /** One line for all the concerns after the first, which opens them in a sheet. */
 function MoreConcerns({ concerns, next }: { concerns: Concern[]; next: Concern }) {
@@ -13,11 +13,6 @@ function MoreConcerns({ concerns, next }: { concerns: Concern[]; next: Concern }
   const open = useOpenDestination();
   const [listed, setListed] = useState(false);
   const tone = 'event' in next && next.event.state === 'open' ? 'alert' : 'warning';
-
-  function closeAndOpen(destination: Destination) {
-    setListed(false);
-    open(destination);
-  }
 
   return (
     <>
@@ -32,7 +27,7 @@ function MoreConcerns({ concerns, next }: { concerns: Concern[]; next: Concern }
       </Touchable>
       <Sheet open={listed} onClose={() => setListed(false)} title={t('alerts.all')}>
         {concerns.map((concern) => (
-          <ConcernBanner key={concern.id} concern={concern} onOpen={closeAndOpen} />
+          <ConcernBanner key={concern.id} concern={concern} onOpen={open} />
         ))}
       </Sheet>
     </>
@@ -45,7 +40,8 @@ export function AlertBanners() {
   const open = useOpenDestination();
   const [first, next] = concerns;
 
-  useEffect(() => notifications.onOpen(open), [open]);
+  const onTapped = useEffectEvent(open);
+  useEffect(() => notifications.onOpen((destination) => onTapped(destination)), []);
 
   return (
     <>

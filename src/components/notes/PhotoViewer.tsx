@@ -1,8 +1,12 @@
-import { useState } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton, makeStyles, Row, Text } from '@/components/shared';
+import { useOpenTask } from '@/components/shared/feedback/interruptions';
+import { useDismissKey } from '@/components/shared/feedback/useDismissKey';
 import { Pager } from '@/components/shared/layout/Pager';
+import { BabyContext, useBaby } from '@/context/baby';
 import { t } from '@/locales';
 import { space } from '@/theme';
 import { Photo, photoLabel } from './Photo';
@@ -13,13 +17,25 @@ interface Props {
   onClose: () => void;
 }
 
+/** It fills the frame below the banners. A system modal would cover an alert. */
 export function PhotoViewer({ photoIds, first, onClose }: Props) {
   const styles = useStyles();
   const [index, setIndex] = useState(first);
+  useDismissKey(onClose);
+  useOpenTask({ dirty: false, close: onClose });
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
-    <Modal animationType="fade" aria-label={t('notes.photos')} onRequestClose={onClose}>
-      <SafeAreaProvider>
-        <SafeAreaView style={[StyleSheet.absoluteFill, styles.ground]}>
+    <Portal>
+      <BabyContext value={useBaby()}>
+        <SafeAreaView
+          role="dialog"
+          aria-modal
+          aria-label={t('notes.photos')}
+          onAccessibilityEscape={onClose}
+          edges={['bottom']}
+          style={styles.ground}
+        >
           <Row style={styles.bar}>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             <Text variant="subtitle" role="heading" style={styles.title}>
@@ -42,13 +58,13 @@ export function PhotoViewer({ photoIds, first, onClose }: Props) {
             {(id) => <Photo id={id} label={photoLabel(photoIds.indexOf(id), photoIds)} fit="contain" />}
           </Pager>
         </SafeAreaView>
-      </SafeAreaProvider>
-    </Modal>
+      </BabyContext>
+    </Portal>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  ground: { backgroundColor: colors.background },
+  ground: { flex: 1, backgroundColor: colors.background },
   bar: { padding: space.gutter },
   title: { flex: 1 },
 }));

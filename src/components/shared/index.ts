@@ -14,7 +14,7 @@ export { CrashBoundary } from './feedback/CrashBoundary';
 export { Sheet } from './feedback/Sheet';
 export { EmptyState, ErrorState, QueryView, Skeleton } from './feedback/States';
 export { useToast } from './feedback/Toast';
-export { useLeaveGuard } from './feedback/unsaved';
+export { useClearTheWay, useLeaveGuard } from './feedback/unsaved';
 export { DateField, TimeField } from './fields/DateFields';
 export { Field } from './fields/Field';
 export { Select } from './fields/Select';

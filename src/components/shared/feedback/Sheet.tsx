@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { use, useEffect, useState, type PropsWithChildren } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,9 +9,10 @@ import { t } from '@/locales';
 import { radius, space } from '@/theme';
 import { IconButton } from '../controls/Button';
 import { Text, TextOrNode } from '../display/Text';
-import { column } from '../layout/insets';
+import { column, useEdges } from '../layout/insets';
 import { Column, Row } from '../layout/Stacks';
 import { makeStyles } from '../useTheme';
+import { useOpenTask } from './interruptions';
 import { useAskToDiscard } from './unsaved';
 import { useDismissKey } from './useDismissKey';
 
@@ -35,7 +36,7 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
-/** Tapping a twin's alert switches babies, and a form begun for one must never be saved to the other. */
+/** The shown baby can be deleted from another phone, and a form begun for one must never be saved to the next. */
 function useCloseWithBaby(onClose: () => void) {
   const babyId = use(BabyContext)?.id;
   const [openedFor] = useState(babyId);
@@ -44,15 +45,21 @@ function useCloseWithBaby(onClose: () => void) {
   }, [babyId, openedFor, onClose]);
 }
 
-function OpenSheet({ onClose, title, subtitle, dirty, children }: Props) {
+function OpenSheet({ onClose, title, subtitle, dirty = false, children }: Props) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useEdges();
+  const { bottom } = useSafeAreaInsets();
+  const upToTheTop = { top: -useWindowDimensions().height };
+  const [room, setRoom] = useState<number>();
   const discard = useAskToDiscard();
   const dismiss = async () => {
     if (!dirty || (await discard())) onClose();
   };
   useDismissKey(dismiss);
   useCloseWithBaby(onClose);
+  useOpenTask({ dirty, close: onClose });
+  // It rises only for its own inputs, and would open behind the screen's keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Animated.View
@@ -61,16 +68,19 @@ function OpenSheet({ onClose, title, subtitle, dirty, children }: Props) {
       aria-modal
       aria-label={title}
       onAccessibilityEscape={dismiss}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height - top)}
       style={styles.layer}
     >
-      <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
+      <Animated.View entering={FadeIn} style={[StyleSheet.absoluteFill, upToTheTop]}>
         <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={styles.scrim} />
       </Animated.View>
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        topInset={top + space.xl}
+        topInset={top}
+        // A sheet that may fill all of its room stays where it was when a banner takes some away.
+        maxDynamicContentSize={room && room - space.xl}
         enablePanDownToClose={!dirty}
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
@@ -108,7 +118,7 @@ export function Sheet(props: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  layer: { flex: 1, overflow: 'hidden' },
+  layer: { flex: 1 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   background: {
     backgroundColor: colors.sheet,

@@ -7,7 +7,8 @@ import { column, InsideFrame, useEdges } from './insets';
 
 /**
  * Holds the app-wide banners above a navigator and takes the top inset for both. Sheets open in
- * here, so they can use every provider around the frame.
+ * here, so they can use every provider around the frame. A screen's sheets open below the banners,
+ * so that none can hide an alert.
  */
 export function AppFrame({ banners, children }: PropsWithChildren<{ banners?: ReactNode }>) {
   const styles = useStyles();
@@ -18,7 +19,11 @@ export function AppFrame({ banners, children }: PropsWithChildren<{ banners?: Re
         <ScrollView style={styles.banners} contentContainerStyle={styles.stack} alwaysBounceVertical={false}>
           {banners}
         </ScrollView>
-        <InsideFrame value>{children}</InsideFrame>
+        <InsideFrame value>
+          <View style={styles.screens}>
+            <Portal.Host>{children}</Portal.Host>
+          </View>
+        </InsideFrame>
       </View>
     </Portal.Host>
   );
@@ -27,6 +32,7 @@ export function AppFrame({ banners, children }: PropsWithChildren<{ banners?: Re
 const useStyles = makeStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.background },
   // Several alerts at once scroll rather than push the screen away.
-  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '45%', zIndex: 1 },
+  screens: { flex: 1 },
   stack: { ...column, gap: space.xs },
 }));
