@@ -1,8 +1,8 @@
-import type { Day } from '../days';
+import type { Day, Span } from '../days';
 import type { Stage } from '../samples';
 import type { StageSummary } from '../summaries';
 import { coverageOf, isFullDay, spansOfRuns } from './coverage';
-import { minutesOf, reachingInto, spanOfDays } from './frame';
+import { minutesOf, overlapOf, reachingInto, spanOfDays } from './frame';
 import { latestNight, type Night } from './night';
 import { cutSleep, dayParts, stageTotals, type SleepRow } from './sleepParts';
 import { extremesOf, isUnfinished, ratioOf, totalOf, trendOf } from './trend';
@@ -18,8 +18,8 @@ export interface SleepStats {
   dayMinutes: Extremes;
   /** The average of each day's longest session, in minutes. */
   longestPerDay: number | null;
-  /** The longest session of all. */
-  longest: number | null;
+  /** The longest session of all. Here and above, only its part inside the range counts. */
+  longest: number;
   /** The mean over sessions. */
   score: number | null;
 }
@@ -44,7 +44,7 @@ export interface SleepFigures extends Trend<SleepStats> {
 }
 
 /** A session's minutes are split at midnight. Its count, length and score go to the day on which it began. */
-function sumDay(day: DaySpan, partial: boolean, sleeps: SleepRow[], parts: SleepRow[]) {
+function sumDay(day: DaySpan, partial: boolean, sleeps: SleepRow[], parts: SleepRow[], range: Span) {
   const sum = {
     date: day.day,
     partial,
@@ -55,6 +55,7 @@ function sumDay(day: DaySpan, partial: boolean, sleeps: SleepRow[], parts: Sleep
     remMin: 0,
     sessions: 0,
     longest: 0,
+    longestBegun: 0,
     score: 0,
   };
   for (const part of parts) {
@@ -65,10 +66,15 @@ function sumDay(day: DaySpan, partial: boolean, sleeps: SleepRow[], parts: Sleep
     sum.remMin += part.remMin;
   }
   for (const sleep of sleeps) {
+    const inRange =
+      sleep.startAt < range.startAt || sleep.endAt > range.endAt ? overlapOf(sleep, range) : sleep;
+    if (inRange.startAt < day.startAt) continue;
+    const length = minutesOf(inRange);
+    sum.longest = Math.max(sum.longest, length);
     if (sleep.startAt < day.startAt) continue;
     sum.sessions += 1;
     sum.score += sleep.score;
-    sum.longest = Math.max(sum.longest, minutesOf(sleep));
+    sum.longestBegun = Math.max(sum.longestBegun, length);
   }
   return sum;
 }
@@ -91,8 +97,8 @@ function statsOf(all: DaySums[], averaged: DaySums[]): SleepStats {
     stagesPerDay: stageTotals(averaged, averaged.length),
     sessionsPerDay: totalOf(averaged, 'sessions') / averaged.length,
     dayMinutes: extremesOf(all, 'minutes'),
-    longestPerDay: withStarts.length > 0 ? totalOf(withStarts, 'longest') / withStarts.length : null,
-    longest: totals.sessions > 0 ? extremesOf(all, 'longest').max : null,
+    longestPerDay: withStarts.length > 0 ? totalOf(withStarts, 'longestBegun') / withStarts.length : null,
+    longest: extremesOf(all, 'longest').max,
     score: ratioOf(all, 'score', 'sessions'),
   };
 }
@@ -111,7 +117,7 @@ export function sleepFigures(
   );
   const days = frame.days.map((day, index) => {
     const partial = isUnfinished(frame, day) || !isFullDay(day, coverage.dayMinutes[index]!);
-    return slept[index]!.length > 0 ? sumDay(day, partial, slept[index]!, parts[index]!) : null;
+    return slept[index]!.length > 0 ? sumDay(day, partial, slept[index]!, parts[index]!, frame.whole) : null;
   });
   const diaryStart = spanOfDays(frame.diary).startAt;
   return {

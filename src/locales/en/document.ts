@@ -187,7 +187,7 @@ export const document = {
     stages: 'Sleep stages',
     stagesChart: 'Stages of each sleep',
     list: 'Each sleep',
-    listNote: 'cut where the range begins and ends; the longest stretch is taken whole',
+    listNote: 'cut where the range begins and ends',
     sessions_one: '1 sleep',
     sessions_other: '{{number}} sleeps',
     total: '{{sessions}}, {{total}} in all.',

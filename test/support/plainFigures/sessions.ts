@@ -84,7 +84,8 @@ export function plainSleep(frame, sleeps, samplesByDay) {
       staged.concat(...parts.map((part) => range(part.startAt, part.endAt, 60_000))),
     );
     const partial = day.end > frame.now || tracked < (0.8 * (day.end - day.start)) / 60_000;
-    return [{ ...day, partial, begun, parts }];
+    const inRange = (sleep) => lengthOf({ ...sleep, endAt: Math.min(sleep.endAt, frame.whole.endAt) });
+    return [{ ...day, partial, begun, parts, longest: max(begun, inRange) }];
   });
   const minutesOf = (day) => sum(day.parts, lengthOf);
 
@@ -97,8 +98,10 @@ export function plainSleep(frame, sleeps, samplesByDay) {
       stagesPerDay: Object.fromEntries(STAGES.map((stage) => [stage, perDay(stage)])),
       sessionsPerDay: mean(averaged, (day) => day.begun.length),
       dayMinutes: extremes(all, minutesOf),
-      longestPerDay: mean(averaged, (day) => max(day.begun, lengthOf)) ?? null,
-      longest: max(begun, lengthOf) ?? null,
+      longestPerDay: mean(averaged, (day) => day.longest) ?? null,
+      longest: max(all, (day) =>
+        max([day.longest, day.start === frame.whole.startAt ? max(day.parts, lengthOf) : 0]),
+      ),
       score: mean(begun, (sleep) => sleep.score) ?? null,
     };
   });

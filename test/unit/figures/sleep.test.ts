@@ -28,6 +28,16 @@ it('splits a sleep at midnight, also for a report of its second day alone', asyn
   expect(morning.latestNight.startAt).toBe(Date.parse('2026-01-10T00:00'));
 });
 
+it('takes no minute from outside the range into the longest stretch', async () => {
+  const { figures } = await recordedBaby([
+    sleep('2026-01-09T21:30', '2026-01-10T05:15'),
+    sleep('2026-01-10T13:00', '2026-01-10T14:00'),
+  ]);
+  const statsOn = async (day) => (await figures(day, day)).sleep.whole.stats;
+  expect(await statsOn('2026-01-09')).toMatchObject({ longest: 150, longestPerDay: 150 });
+  expect(await statsOn('2026-01-10')).toMatchObject({ longest: 315 });
+});
+
 it('counts the repeated hour of the night on which the clocks go back', async () => {
   const { figures } = await recordedBaby([sleep('2026-10-24T20:00Z', '2026-10-25T05:00Z')]);
   expect(minutesByDay(await figures())).toEqual({ '2026-10-24': 120, '2026-10-25': 420 });
