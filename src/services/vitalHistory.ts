@@ -1,9 +1,9 @@
-import { dayOf, HOUR, type DayRange } from '@/lib/days';
+import { dayOf, type DayRange } from '@/lib/days';
 import { frameOf, type Frame } from '@/lib/figures';
 import type { Baby } from '@/lib/records';
 import type { Metric, Vital } from '@/lib/samples';
 import type { PeriodView } from '@/lib/periodViews';
-import { limitsInForce, readAlerts } from './alerts';
+import { limitsInForce, readAlertsDuring } from './alerts';
 import { readPositionTrend, readVitalHours, readVitalTrend } from './figures';
 import { readSamples } from './ingest';
 import type { Db } from './store';
@@ -27,13 +27,12 @@ async function readVital(db: Db, babyId: string, metric: Vital, view: PeriodView
 export async function readVitalHistory(db: Db, baby: Baby, { metric, view, range }: VitalQuery, now: number) {
   const frame = frameOf(baby, range, now, metric === 'position' && view === 'year' ? 'month' : 'day');
   const { startAt, endAt } = frame.whole;
-  // An alert that runs over midnight shows on both days.
-  const alerts = await readAlerts(db, baby.id, startAt - 24 * HOUR, endAt);
+  const alerts = await readAlertsDuring(db, baby.id, startAt, endAt);
   return {
     view,
     now,
     limit: (await limitsInForce(db, baby.id))[metric],
-    alerts: alerts.filter((alert) => alert.metric === metric && (alert.endedAt ?? now) > startAt).reverse(),
+    alerts: alerts.filter((alert) => alert.metric === metric).reverse(),
     samples: view === 'day' ? await readSamples(db, baby.id, startAt, endAt) : [],
     ...(metric === 'position'
       ? { metric, ...(await readPositionTrend(db, baby.id, frame)) }

@@ -1,5 +1,5 @@
 import { group } from 'd3-array';
-import { and, eq, gte, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lt, or, type SQL } from 'drizzle-orm';
 import { acknowledgementId, acknowledgements, alertEvents, type AlertEvent } from '@/lib/records';
 import { saveRecord, type Db, type Tx } from '../store';
 import { limitsInForce } from './limits';
@@ -37,6 +37,17 @@ export const readAlerts = (db: Db, babyId: string, from: number, to: number) =>
   selectAlerts(
     db,
     and(eq(alertEvents.babyId, babyId), gte(alertEvents.startAt, from), lt(alertEvents.startAt, to)),
+  );
+
+/** Like `readAlerts`, with those that opened earlier and were still going on at `from`. */
+export const readAlertsDuring = (db: Db, babyId: string, from: number, to: number) =>
+  selectAlerts(
+    db,
+    and(
+      eq(alertEvents.babyId, babyId),
+      lt(alertEvents.startAt, to),
+      or(isNull(alertEvents.endedAt), gt(alertEvents.endedAt, from)),
+    ),
   );
 
 /** The alerts that have rung and not resolved, acknowledged or not, for one baby or for all. */

@@ -1,3 +1,3 @@
-export { acknowledge, openAlerts, readAlerts, type Alert } from './events';
+export { acknowledge, openAlerts, readAlerts, readAlertsDuring, type Alert } from './events';
 export { limitsInForce, type LimitInForce, type LimitsInForce } from './limits';
 export { saveLimits } from './saveLimits';

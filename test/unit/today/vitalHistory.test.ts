@@ -54,6 +54,12 @@ test('an alert shows for its own vital, on each day that it touches', async () =
   expect(await count('spo2', '2026-06-15')).toBe(0);
 });
 
+test('an alert that has been open for days still shows today', async () => {
+  const phone = await openNursery();
+  await phone.hear(bodyPackets(at('12:00') - 72 * HOUR, heartRates(190, 190)));
+  expect((await history(phone, 'heartRate', 'day')).alerts).toMatchObject([{ state: 'open' }]);
+});
+
 test('the position timeline never bridges a gap', async () => {
   const phone = await openNursery();
   await phone.hear(
