@@ -27,12 +27,19 @@ export interface Episode {
   outside: Sample[];
 }
 
-function traceSide(samples: Sample[], history: LimitChange[], metric: Metric, side: Side): Episode[] {
-  const episodes: Episode[] = [];
+function traceSide(
+  samples: Sample[],
+  history: LimitChange[],
+  metric: Metric,
+  side: Side,
+  begun: Episode | undefined,
+): Episode[] {
+  const episodes = begun ? [begun] : [];
   const changes = history.filter((change) => change.metric === metric);
   const furthest = side === 'low' ? Math.min : Math.max;
+  const tracedUntil = begun?.openedTs ?? -Infinity;
   let limit = DEFAULT_LIMITS[metric];
-  let open: Episode | undefined;
+  let open = begun;
   let outsideRun: number[] = [];
   let insideRun = 0;
   let lastTs = -Infinity;
@@ -45,7 +52,7 @@ function traceSide(samples: Sample[], history: LimitChange[], metric: Metric, si
 
   function applyChangesUpTo(ts: number) {
     for (let change = changes[0]; change && change.since <= ts; change = changes[0]) {
-      if (!change.enabled) end(change.since);
+      if (!change.enabled && change.since > tracedUntil) end(change.since);
       limit = change;
       changes.shift();
     }
@@ -53,7 +60,7 @@ function traceSide(samples: Sample[], history: LimitChange[], metric: Metric, si
 
   for (const sample of samples) {
     const value = metric === 'position' ? sample.position : readingOf(sample, metric);
-    if (value === null) continue;
+    if (value === null || sample.ts <= tracedUntil) continue;
     applyChangesUpTo(sample.ts);
     if (!limit.enabled) continue;
     if (sample.ts - lastTs > RUN_BREAK_SECONDS) {
@@ -85,8 +92,24 @@ function traceSide(samples: Sample[], history: LimitChange[], metric: Metric, si
   return episodes;
 }
 
-/** One metric's episodes in samples that are sorted by time. High and low are traced apart. */
-export function traceEpisodes(samples: Sample[], history: LimitChange[], metric: Metric): Episode[] {
+/**
+ * One metric's episodes in samples that are sorted by time. High and low are traced apart.
+ * Those in `begun` are known to be open, and are carried on.
+ */
+export function traceEpisodes(
+  samples: Sample[],
+  history: LimitChange[],
+  metric: Metric,
+  begun: Episode[] = [],
+): Episode[] {
   const sides: Side[] = metric === 'position' ? ['prone'] : ['low', 'high'];
-  return sides.flatMap((side) => traceSide(samples, history, metric, side));
+  return sides.flatMap((side) =>
+    traceSide(
+      samples,
+      history,
+      metric,
+      side,
+      begun.find((each) => each.metric === metric && each.side === side),
+    ),
+  );
 }

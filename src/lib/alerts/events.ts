@@ -24,6 +24,18 @@ function audibleSamples({ outside, endedTs }: Episode, { live, now }: Hearing): 
   return outside.filter((sample) => live.has(sample.seq) || isGoingOn(sample));
 }
 
+/** An open event as an episode to carry on from. */
+export const episodeOf = ({ metric, side, startAt, value, extreme, limit }: AlertEvent): Episode => ({
+  metric,
+  side,
+  openedTs: startAt / SECOND,
+  endedTs: null,
+  value,
+  extreme,
+  limit,
+  outside: [],
+});
+
 export const overlaps = (event: AlertEvent, episode: Episode) =>
   event.metric === episode.metric &&
   event.side === episode.side &&

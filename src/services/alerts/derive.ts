@@ -1,6 +1,6 @@
 import { and, eq, gte, isNull, or } from 'drizzle-orm';
-import { eventsFor, overlaps, RUN_BREAK_SECONDS, traceEpisodes } from '@/lib/alerts';
-import { SECOND } from '@/lib/days';
+import { episodeOf, eventsFor, overlaps, RUN_BREAK_SECONDS, traceEpisodes } from '@/lib/alerts';
+import { HOUR, SECOND } from '@/lib/days';
 import { alertEvents, type AlertEvent } from '@/lib/records';
 import { METRICS, type Sample } from '@/lib/samples';
 import { lacksSamples, replaceDerived, type Scope } from '../ingest/derived';
@@ -36,6 +36,22 @@ export async function endAlerts(tx: Tx, babyId: string, unpaired: string | null 
   }
 }
 
+/**
+ * The events that have been open for over a day, if live samples only add to the stream's end. Such samples
+ * cannot split an event, so its record can stand for its past, and a packet's cost does not grow with it.
+ */
+async function longOpen(
+  tx: Tx,
+  stream: Stream,
+  stored: AlertEvent[],
+  from: number,
+  live: ReadonlySet<number>,
+) {
+  const events = stored.filter(({ startAt, endedAt }) => endedAt === null && startAt < from - 24 * HOUR);
+  if (events.length === 0) return events;
+  return (await readStreamSince(tx.db, stream, from)).every(({ seq }) => live.has(seq)) ? events : [];
+}
+
 /** Traces again every event that is open or that samples from `from` on could touch. `live` holds seqs. */
 export async function deriveAlerts(
   tx: Tx,
@@ -48,16 +64,20 @@ export async function deriveAlerts(
   const edge = from - RUN_BREAK;
   const reachesEdge = or(isNull(alertEvents.endedAt), gte(alertEvents.endedAt, edge));
   const stored = await selectAlerts(tx.db, and(eq(alertEvents.sensorId, sensorId), reachesEdge));
-  const start = Math.min(from, ...stored.map((event) => event.startAt)) - RUN_BREAK;
+  const carried = await longOpen(tx, stream, stored, from, live);
+  // The two readings before this one, which may resolve an event with it, lie within two run breaks.
+  const starts = stored.map((event) => (carried.includes(event) ? edge : event.startAt));
+  const start = Math.min(from, ...starts) - RUN_BREAK;
   const samples = await readStreamSince(tx.db, stream, start);
   const history = await applyLimitsFrom(tx, babyId, noted, liveSince(samples, live));
 
-  const untraceable = stored.filter((event) => lacksSamples(event, samples));
+  const untraceable = stored.filter((event) => !carried.includes(event) && lacksSamples(event, samples));
   for (const event of untraceable) await endEvent(tx, event, from);
   const earlier = stored.filter((event) => !untraceable.includes(event));
 
+  const begun = carried.map(episodeOf);
   // Any other episode is settled history, and may have begun before these samples.
-  const episodes = METRICS.flatMap((metric) => traceEpisodes(samples, history, metric)).filter(
+  const episodes = METRICS.flatMap((metric) => traceEpisodes(samples, history, metric, begun)).filter(
     (episode) => episode.openedTs * SECOND >= from || stored.some((event) => overlaps(event, episode)),
   );
   await replaceDerived(

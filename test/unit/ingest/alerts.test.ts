@@ -37,6 +37,22 @@ describe('opening and resolving', () => {
     expect(phone.rings()).toEqual([at('03:01')]);
   });
 
+  test('an event that is open for over a day goes on firing, keeps its extreme and resolves', async () => {
+    await phone.setLimit(at('01:00'), 'heartRate', { enabled: false });
+    await phone.setLimit(at('02:00'), 'heartRate', { low: 100, high: 160 });
+    const packets = from('03:00', heartRates(170, 170, 210, times(1510, 170), 130, 130, 170, 130, 80, 80));
+    const timeOf = (index) => packets.at(index).ts * 1000;
+    await phone.hear(packets.slice(0, 2));
+    phone.store.clock.now = timeOf(1499);
+    await phone.backfill(packets.slice(2, 1500));
+    await phone.hear(packets.slice(1500));
+
+    expect(await phone.alerts()).toMatchObject([
+      { side: 'high', startAt: at('03:01'), endedAt: timeOf(-1), value: 170, extreme: 210, firings: 3 },
+      { side: 'low', startAt: timeOf(-1), state: 'open', firings: 1 },
+    ]);
+  });
+
   test('check 5: a rule that is off creates no events', async () => {
     await phone.setLimit(at('02:00'), 'spo2', { enabled: false, low: 92 });
     await phone.hear(from('03:00', times(5, { spo2: 85 })));
