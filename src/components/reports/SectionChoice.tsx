@@ -7,12 +7,16 @@ import { t } from '@/locales';
 import { radius, space } from '@/theme';
 import { SECTION_CARDS } from './sectionCards';
 
+const ROOM_FOR_ICONS = 350;
+
 export function SectionChoice({ form, range, problems, change }: ReportFormState) {
   const format = useFormat();
   const contents = useRangeContents(range, !problems.range);
   const { sections, earlierGrowth } = form;
-  // With large text the cards take a row each, so that no name breaks.
-  const minWidth = 136 * useWindowDimensions().fontScale;
+  // So that no name breaks, the cards take a row each in large text, and drop their icons on a narrow phone.
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = 136 * fontScale;
+  const withIcons = width / fontScale >= ROOM_FOR_ICONS;
 
   function holds(section: ReportSection) {
     if (contents.data) return SECTION_CARDS[section].holds(contents.data, format) ?? t('common.noData');
@@ -42,7 +46,9 @@ export function SectionChoice({ form, range, problems, change }: ReportFormState
                 style={styles.face}
               >
                 <Row gap={space.xs}>
-                  <Icon name={SECTION_CARDS[section].icon} color={SECTION_CARDS[section].tone} size={20} />
+                  {withIcons && (
+                    <Icon name={SECTION_CARDS[section].icon} color={SECTION_CARDS[section].tone} size={20} />
+                  )}
                   <Text variant="subtitle" style={styles.name}>
                     {t(`reports.sections.${section}`)}
                   </Text>
