@@ -1,6 +1,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { UNUSED_PERMISSIONS } from './plugins/unusedPermissions';
 import { palettes } from './src/theme';
 
 const APP_ID = 'app.pipit.mobile';
@@ -34,10 +35,7 @@ const config: ExpoConfig = {
     },
     // Without it the scheduled "no readings" notification may come an hour late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.READ_EXTERNAL_STORAGE',
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS,
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
