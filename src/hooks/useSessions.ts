@@ -4,8 +4,8 @@ import type { Day, DayRange } from '@/lib/days';
 import { frameOf, type Frame } from '@/lib/figures';
 import { readFeedingFigures, readSleepFigures } from '@/services/figures';
 import { readFlow } from '@/services/ingest';
+import { readFeedScores, readSleepScores } from '@/services/scoreTrends';
 import { readFeedDays, readSleepDays, type PageRequest } from '@/services/sessionDays';
-import { readSleepScores } from '@/services/sleepScores';
 import { findRecord, type Db } from '@/services/store';
 import { useToday } from './useNow';
 import { useStorePages, useStoreQuery } from './useStoreQuery';
@@ -27,6 +27,7 @@ function useFigures<Figures extends object>(
 
 export const useFeedingFigures = (range: DayRange) => useFigures('feedingFigures', readFeedingFigures, range);
 export const useSleepFigures = (range: DayRange) => useFigures('sleepFigures', readSleepFigures, range);
+export const useFeedScores = (range: DayRange) => useFigures('feedScores', readFeedScores, range);
 export const useSleepScores = (range: DayRange) => useFigures('sleepScores', readSleepScores, range);
 
 function useDays<Page extends { next: Day | null }>(

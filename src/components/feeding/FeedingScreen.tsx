@@ -8,7 +8,7 @@ import { useBaby } from '@/context/baby';
 import { useFormat } from '@/hooks/useFormat';
 import { useLatestSessions } from '@/hooks/useLatest';
 import { usePeriod } from '@/hooks/usePeriod';
-import { useFeedDays, useFeedingFigures } from '@/hooks/useSessions';
+import { useFeedDays, useFeedScores } from '@/hooks/useSessions';
 import type { FeedingDay } from '@/lib/figures';
 import type { Format } from '@/lib/format';
 import type { Feed } from '@/lib/records';
@@ -29,7 +29,7 @@ const totalsInWords = (day: FeedingDay, format: Format) =>
 function Feeds() {
   const format = useFormat();
   const period = usePeriod('week');
-  const figures = useFeedingFigures(period.range);
+  const figures = useFeedScores(period.range);
   const days = useFeedDays(period.range.to);
   const latest = useLatestSessions().data?.feeds;
   const noneYet = latest?.length === 0;

@@ -24,7 +24,20 @@ export const feeds = sqliteTable(
     liquidTempC: real(),
     score: integer(),
   },
-  (feed) => [index('feeds_by_start').on(feed.babyId, feed.startAt)],
+  // Holds all that the figures need, so that a year is read without its rows, which are mostly ids.
+  (feed) => [
+    index('feeds_by_start').on(
+      feed.babyId,
+      feed.startAt,
+      feed.endAt,
+      feed.ongoing,
+      feed.source,
+      feed.suckedMl,
+      feed.avgFlowMlMin,
+      feed.liquidTempC,
+      feed.score,
+    ),
+  ],
 );
 export const feedShape = createSelectSchema(feeds);
 export type Feed = typeof feeds.$inferSelect;
@@ -51,7 +64,8 @@ export const sleeps = sqliteTable(
     stages: text(),
   },
   (sleep) => [
-    index('sleeps_by_start').on(sleep.babyId, sleep.startAt),
+    // Holds what a year's counts and scores need, so that they are read without the hypnograms.
+    index('sleeps_by_start').on(sleep.babyId, sleep.startAt, sleep.endAt, sleep.score),
     index('sleeps_by_end').on(sleep.ongoing, sleep.endAt),
   ],
 );
