@@ -157,7 +157,7 @@ CREATE TABLE `feeds` (
 	`score` integer
 );
 --> statement-breakpoint
-CREATE INDEX `feeds_by_start` ON `feeds` (`babyId`,`startAt`);--> statement-breakpoint
+CREATE INDEX `feeds_by_start` ON `feeds` (`babyId`,`startAt`,`endAt`,`ongoing`,`source`,`suckedMl`,`avgFlowMlMin`,`liquidTempC`,`score`);--> statement-breakpoint
 CREATE TABLE `flows` (
 	`id` text PRIMARY KEY NOT NULL,
 	`ownerId` text NOT NULL,
@@ -184,7 +184,7 @@ CREATE TABLE `sleeps` (
 	`stages` text
 );
 --> statement-breakpoint
-CREATE INDEX `sleeps_by_start` ON `sleeps` (`babyId`,`startAt`);--> statement-breakpoint
+CREATE INDEX `sleeps_by_start` ON `sleeps` (`babyId`,`startAt`,`endAt`,`score`);--> statement-breakpoint
 CREATE INDEX `sleeps_by_end` ON `sleeps` (`ongoing`,`endAt`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
