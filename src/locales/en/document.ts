@@ -40,6 +40,7 @@ export const document = {
     female: 'Female',
     male: 'Male',
     born: 'Born',
+    due: 'due {{date}}',
     ageOn: 'Age on {{date}}',
     unborn: 'Not yet born',
     range: 'Range',

@@ -107,6 +107,13 @@ it.each(SELECTIONS)(
   },
 );
 
+it('names the due date of a baby whose age is corrected', async () => {
+  const htmlFor = async (dueDate) =>
+    (await compose({ ...family, baby: { ...family.baby, dueDate } }, ['growth'])).html;
+  expect(await htmlFor('2026-11-02')).toMatch(/due 2\sNov\s2026/);
+  expect(await htmlFor('2026-10-05')).not.toMatch(/due 5\sOct/);
+});
+
 it('gives the numbers that the raw rows give', async () => {
   const { store, baby, figures } = family;
   const plain = await store.read((db) => plainNumbers(db, baby, RANGE, store.clock.now));

@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 import { daysBetween } from '@/lib/days';
+import { growthAge } from '@/lib/growth';
 import { t } from '@/locales';
 import { BOLD, textWidth } from '../../charts/parts/textWidth';
 import { fixedBlock, type Block } from '../layout';
@@ -14,9 +15,14 @@ const DISPLAY_WIDTH = 1.2;
 
 function factsOf({ baby, choice: { from, to }, format, frame, timeZone }: Brief) {
   const ageDays = daysBetween(baby.birthDate, to);
+  const dueDate = growthAge(baby, baby.birthDate).corrected && baby.dueDate;
   return [
     { label: t('document.identity.sex'), value: t(`document.identity.${baby.sex}`), detail: '' },
-    { label: t('document.identity.born'), value: format.date(baby.birthDate), detail: '' },
+    {
+      label: t('document.identity.born'),
+      value: format.date(baby.birthDate),
+      detail: dueDate ? t('document.identity.due', { date: format.date(dueDate) }) : '',
+    },
     {
       label: t('document.identity.ageOn', { date: format.date(to, 'dayMonth') }),
       value: ageDays < 0 ? t('document.identity.unborn') : format.age(baby.birthDate, to),
