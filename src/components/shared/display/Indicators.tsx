@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { t } from '@/locales';
 import { radius, type ColorName, type Tone } from '@/theme';
 import { Row } from '../layout/Stacks';
@@ -54,6 +53,7 @@ export function ProgressBar({ progress, label, tone = 'accent' }: ProgressBarPro
   );
 }
 
+// Not Paper's, which in a browser renders on every frame, also at the unseen end of a list.
 export function Spinner({ size = 22, color = 'accent' }: { size?: number; color?: ColorName }) {
   const { colors } = useTheme();
   return <ActivityIndicator aria-label={t('common.loading')} size={size} color={colors[color]} />;
