@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AlertBanners } from '@/components/alerts/AlertBanners';
 import { Sheet, useLeaveGuard } from '@/components/shared';

@@ -40,7 +40,7 @@ export function createNotifier({ store, notifications, formatFor, clock }: Notif
     if (!isNews) return;
     announced.delete(id);
     const latest = [...announced.set(id, firings)].slice(-EVENTS_REMEMBERED);
-    await store.write((tx) => announcedFor(babyId).write(tx, latest));
+    await store.write((tx) => announcedFor(babyId).write(tx, latest), { urgent: true });
   }
 
   const ringAlerts = ({ alerts, babyNames }: Overview, format: Format) =>

@@ -14,7 +14,7 @@ export interface Tx {
 }
 
 export interface WriteOptions {
-  /** Goes ahead of the jobs that are waiting. For a live reading. */
+  /** Goes ahead of the jobs that are waiting. For a live reading, and the note that an alert has rung. */
   urgent?: boolean;
 }
 
