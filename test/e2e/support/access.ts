@@ -16,11 +16,16 @@ const LAYOUT_FAULTS = `{
     const shortened = getComputedStyle(element).textOverflow === 'ellipsis';
     const spills = !element.matches('input') && !shortened && element.scrollWidth > element.offsetWidth + 1;
     if (spills || left < 0 || right > innerWidth) faults.push('cut off: ' + name);
+    if (element.childNodes.length === 1 && element.firstChild.data?.match(/^[A-Za-z]{1,12}$/)) {
+      const word = document.createRange();
+      word.selectNodeContents(element);
+      if (!shortened && word.getClientRects().length > 1) faults.push('broken word: ' + name);
+    }
   }
   faults;
 }`;
 
-/** What the shown screen gets wrong: serious axe findings, targets under 44, and text or controls cut off. */
+/** What the shown screen gets wrong: serious axe findings, targets under 44, and text cut off or broken. */
 export async function accessFaults(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
