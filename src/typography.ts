@@ -1,17 +1,12 @@
 /** One family for each weight: Android cannot pick a weight from a font loaded at run time. */
 export const fonts = {
-  display: "Fraunces_700Bold",
-  regular: "DMSans_400Regular",
-  medium: "DMSans_500Medium",
-  bold: "DMSans_700Bold",
+  display: 'Fraunces_700Bold',
+  regular: 'DMSans_400Regular',
+  medium: 'DMSans_500Medium',
+  bold: 'DMSans_700Bold',
 } as const;
 
-const style = (
-  fontFamily: string,
-  fontSize: number,
-  lineHeight: number,
-  letterSpacing = 0,
-) => ({
+const style = (fontFamily: string, fontSize: number, lineHeight: number, letterSpacing = 0) => ({
   fontFamily,
   fontSize,
   lineHeight,
