@@ -279,6 +279,7 @@ CREATE TABLE `vital_days` (
 	PRIMARY KEY(`babyId`, `startAt`, `endAt`)
 );
 --> statement-breakpoint
+CREATE INDEX `vital_days_totals` ON `vital_days` (`babyId`,`startAt`,`endAt`,`totals`,`tracked`);--> statement-breakpoint
 CREATE TABLE `vital_months` (
 	`babyId` text NOT NULL,
 	`startAt` integer NOT NULL,
