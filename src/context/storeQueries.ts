@@ -61,6 +61,21 @@ export function useStoreQuery<T extends object | string | number | boolean | nul
   });
 }
 
+/** Makes a slow read once, when `ready`, so that the `useStoreQuery` with this key has an answer at hand. */
+export function useReadAhead<T extends object>(
+  queryKey: readonly unknown[],
+  read: (db: Db) => PromiseLike<T>,
+  ready: boolean,
+): void {
+  const notedRead = useNotedRead(queryKey);
+  useQuery<T>({
+    queryKey,
+    queryFn: () => notedRead(read),
+    enabled: ({ state }) => ready && state.data === undefined,
+    notifyOnChangeProps: [],
+  });
+}
+
 /** `useStoreQuery` for a long list. The first page's cursor is null, and `after` gives null at the end. */
 export function useStorePages<Page, Cursor>(
   queryKey: readonly unknown[],

@@ -2,33 +2,41 @@ import { useIsFocused } from 'expo-router';
 import { useBaby } from '@/context/baby';
 import type { Day, DayRange } from '@/lib/days';
 import { frameOf, type Frame } from '@/lib/figures';
+import { periodWindow } from '@/lib/periodViews';
 import { readFeedingFigures, readSleepFigures } from '@/services/figures';
 import { readFlow } from '@/services/ingest';
 import { readFeedScores, readSleepScores } from '@/services/scoreTrends';
 import { readFeedDays, readSleepDays, type PageRequest } from '@/services/sessionDays';
 import { findRecord, type Db } from '@/services/store';
 import { useToday } from './useNow';
-import { useStorePages, useStoreQuery } from './useStoreQuery';
+import type { Period } from './usePeriod';
+import { useReadAhead, useStorePages, useStoreQuery } from './useStoreQuery';
+
+type Reader<Figures> = (db: Db, babyId: string, frame: Frame) => Promise<Figures>;
+
+function useKeyAndRead<Figures>(name: string, read: Reader<Figures>, range: DayRange) {
+  const baby = useBaby();
+  const key = [name, baby.id, baby.birthDate, range, useToday()];
+  return [key, (db: Db) => read(db, baby.id, frameOf(baby, range, Date.now()))] as const;
+}
 
 /** The report's figures. The last ones stay while the next load, so the caller must remount for another baby. */
-function useFigures<Figures extends object>(
-  name: string,
-  read: (db: Db, babyId: string, frame: Frame) => Promise<Figures>,
-  range: DayRange,
-) {
-  const baby = useBaby();
-  return useStoreQuery(
-    [name, baby.id, baby.birthDate, range, useToday()],
-    (db) => read(db, baby.id, frameOf(baby, range, Date.now())),
-    // A bottle feed writes each second, and a tab that is out of sight need not follow it.
-    { keepPrevious: true, enabled: useIsFocused() },
-  );
+function useFigures<Figures extends object>(name: string, read: Reader<Figures>, range: DayRange) {
+  // A bottle feed writes each second, and a tab that is out of sight need not follow it.
+  return useStoreQuery(...useKeyAndRead(name, read, range), { keepPrevious: true, enabled: useIsFocused() });
+}
+
+/** A year holds thousands of sessions, so its trend is read while the parent looks at the first one. */
+function useScores<Scores extends object>(name: string, read: Reader<Scores>, { range, lived }: Period) {
+  const shown = useFigures(name, read, range);
+  useReadAhead(...useKeyAndRead(name, read, periodWindow('year', lived.to, lived).range), shown.isSuccess);
+  return shown;
 }
 
 export const useFeedingFigures = (range: DayRange) => useFigures('feedingFigures', readFeedingFigures, range);
 export const useSleepFigures = (range: DayRange) => useFigures('sleepFigures', readSleepFigures, range);
-export const useFeedScores = (range: DayRange) => useFigures('feedScores', readFeedScores, range);
-export const useSleepScores = (range: DayRange) => useFigures('sleepScores', readSleepScores, range);
+export const useFeedScores = (period: Period) => useScores('feedScores', readFeedScores, period);
+export const useSleepScores = (period: Period) => useScores('sleepScores', readSleepScores, period);
 
 function useDays<Page extends { next: Day | null }>(
   name: string,

@@ -1,1 +1,1 @@
-export { useStorePages, useStoreQuery } from '@/context/storeQueries';
+export { useReadAhead, useStorePages, useStoreQuery } from '@/context/storeQueries';

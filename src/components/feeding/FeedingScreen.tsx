@@ -29,7 +29,7 @@ const totalsInWords = (day: FeedingDay, format: Format) =>
 function Feeds() {
   const format = useFormat();
   const period = usePeriod('week');
-  const figures = useFeedScores(period.range);
+  const figures = useFeedScores(period);
   const days = useFeedDays(period.range.to);
   const latest = useLatestSessions().data?.feeds;
   const noneYet = latest?.length === 0;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { BabyHeader } from '@/components/sessions/BabyHeader';
 import {
+  BELOW_A_CHART,
   Button,
   CardSlice,
   Column,
@@ -91,6 +92,7 @@ export function GrowthScreen() {
           </>
         }
         data={measurements}
+        drawDistance={BELOW_A_CHART}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === measurements.length - 1}>

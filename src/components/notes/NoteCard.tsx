@@ -26,7 +26,7 @@ export function NoteCard({ note }: { note: Note }) {
       <Row>
         <TintedIcon icon="note-text-outline" tone={mine ? 'accent' : 'feeding'} />
         <Column grow gap={1}>
-          <Text variant="strong">{mine ? t('notes.you') : name}</Text>
+          <Text variant="strong">{name}</Text>
           <Text variant="caption" color="muted">
             {note.updatedAt > note.createdAt ? t('notes.edited', { when }) : when}
           </Text>

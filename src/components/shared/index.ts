@@ -25,7 +25,7 @@ export { Card, CardSlice, RowGroup } from './layout/Card';
 export { FloatingTabs } from './layout/FloatingTabs';
 export { BackHeader, goBack, GradientCard, HeaderCard, SectionTitle } from './layout/Headers';
 export { ListRow } from './layout/ListRow';
-export { ListScreen, Screen } from './layout/Screen';
+export { BELOW_A_CHART, ListScreen, Screen } from './layout/Screen';
 export { Column, Divider, Row } from './layout/Stacks';
 export { UiProviders } from './UiProviders';
 export { makeStyles, useTheme } from './useTheme';

@@ -34,7 +34,7 @@ function SleepHeader() {
 function Sleeps() {
   const format = useFormat();
   const period = usePeriod('week');
-  const figures = useSleepScores(period.range);
+  const figures = useSleepScores(period);
   const days = useSleepDays(period.range.to);
   const noneYet = useLatestSessions().data?.sleep === null;
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
 import {
   BackHeader,
+  BELOW_A_CHART,
   CardSlice,
   EmptyState,
   Hint,
@@ -80,6 +81,7 @@ export function VitalScreen({ metric }: { metric: Metric }) {
         </>
       }
       data={alerts}
+      drawDistance={BELOW_A_CHART}
       keyExtractor={(alert) => alert.id}
       renderItem={({ item, index }) => (
         <CardSlice first={index === 0} last={index === alerts.length - 1}>

@@ -37,6 +37,7 @@ export const format = {
   views: { day: 'Day', week: 'Week', month: 'Month', year: 'Year' },
   daysNotSynced: 'Some of these days have not reached this phone yet, so a gap may not be a real one.',
 
+  you: 'You',
   anotherMember: 'another member',
   beforeBirth: 'That is before the birth date.',
   inFuture: 'That is in the future.',

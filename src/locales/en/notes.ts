@@ -5,7 +5,6 @@ export const notes = {
   resume: 'Continue your note',
   emptyTitle: 'No notes yet',
   emptyMessage: 'Keep a rash, a first smile or a question here, with photos. Notes never appear in a report.',
-  you: 'You',
   edited: '{{when}} · edited',
   showAll: 'Show all',
   showLess: 'Show less',

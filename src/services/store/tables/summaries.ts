@@ -1,4 +1,4 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { MinuteRuns, ReadingSummary, Tallies, VitalSummary } from '@/lib/summaries';
 
 const ofSpan = () => ({ babyId: text().notNull(), startAt: integer().notNull(), endAt: integer().notNull() });
@@ -23,7 +23,11 @@ export const vitalDays = sqliteTable(
     positions: json<VitalSummary['positions']>().notNull(),
     ...eachVital(),
   },
-  (day) => [primaryKey({ columns: [day.babyId, day.startAt, day.endAt] })],
+  (day) => [
+    primaryKey({ columns: [day.babyId, day.startAt, day.endAt] }),
+    // A row fills a page. This gives a year's chart its figures from a dozen.
+    index('vital_days_totals').on(day.babyId, day.startAt, day.endAt, day.totals, day.tracked),
+  ],
 );
 
 export const vitalMonths = sqliteTable(
