@@ -1,6 +1,8 @@
 // npm run demo [-- FILE.jsonl]: the app in a browser, on local emulators. `npm run dev` adds --watch.
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { FIRST_FORM } from '@/lib/reportForm';
+import { rememberedForm } from '@/services/reports/rememberedForm';
 import { simulateBaby } from '../test/sim/baby';
 import { demoSimulation } from './demoBaby';
 import { emulatorUrl } from './emulatorSettings';
@@ -8,8 +10,12 @@ import { hasJava, startEmulators } from './emulators';
 import { DEMO_CAREGIVER, DEMO_PARENT, DEMO_PASSWORD } from './logins';
 import { parseRecording } from './recording';
 import { answers } from './running';
-import { seedCaregiver, seedParent } from './seed/family';
+import { seedCaregiver, seedParent, type ParentSeed } from './seed/family';
 import { APP_URL, SEED_FOLDER, serveDemo, watchDemo } from './web';
+
+/** A recording may be years old, so Reports starts on its days and not on the last 14. */
+const chooseItsDays: ParentSeed['prepare'] = (store, { baby, range }) =>
+  store.write((tx) => rememberedForm(baby.id).write(tx, { ...FIRST_FORM, range }));
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -34,6 +40,7 @@ async function main(): Promise<void> {
     const { inviteCode } = await seedParent(DEMO_PARENT, {
       lines,
       paired: !recording,
+      prepare: recording ? chooseItsDays : undefined,
       upload: authOnly ? 'nothing' : 'all',
     });
     if (inviteCode) await seedCaregiver(DEMO_CAREGIVER, inviteCode);

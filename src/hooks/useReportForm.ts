@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useBaby } from '@/context/baby';
 import type { DayRange } from '@/lib/days';
 import { frameOf } from '@/lib/figures';
-import { checkReportForm, openingForm, reportFormShape, type ReportForm } from '@/lib/reportForm';
+import { checkReportForm, openingForm, type ReportForm } from '@/lib/reportForm';
 import { readRangeContents } from '@/services/figures';
 import { readReports } from '@/services/reports/pastReports';
-import { preference } from '@/services/store';
+import { rememberedForm } from '@/services/reports/rememberedForm';
 import { useToday } from './useNow';
 import { useStoreAction } from './useStoreAction';
 import { useStoreQuery } from './useStoreQuery';
@@ -14,7 +14,7 @@ import { useStoreQuery } from './useStoreQuery';
 export function useReportForm() {
   const { id: babyId, birthDate } = useBaby();
   const today = useToday();
-  const remembered = preference('reportForm', reportFormShape, babyId);
+  const remembered = rememberedForm(babyId);
   const stored = useStoreQuery(['reportForm', babyId], async (db) => {
     const [lastReport] = await readReports(db, babyId).limit(1);
     return { last: await remembered.read(db), lastReport };

@@ -12,7 +12,7 @@ export const reportFormShape = z.object({
 });
 export type ReportForm = z.infer<typeof reportFormShape>;
 
-const FIRST_FORM: ReportForm = {
+export const FIRST_FORM: ReportForm = {
   range: FIRST_PRESET,
   sections: [...REPORT_SECTIONS],
   earlierGrowth: false,
