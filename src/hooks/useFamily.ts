@@ -12,8 +12,12 @@ import { useStoreQuery } from './useStoreQuery';
 
 export const useBabies = () => useStoreQuery(['family', 'babies'], readBabies);
 
-export const useFamily = (babyId: string) =>
-  useStoreQuery(['family', 'members', babyId], (db) => readFamily(db, babyId));
+export const useFamily = (babyId: string, enabled = true) =>
+  useStoreQuery(['family', 'members', babyId], (db) => readFamily(db, babyId), { enabled });
+
+/** A member's name, if they still are one. A row that names nobody passes null, and reads nothing. */
+export const useMemberName = (babyId: string, memberId: string | null) =>
+  useFamily(babyId, memberId !== null).data?.members.find(({ userId }) => userId === memberId)?.displayName;
 
 export const useOwnsBaby = () => useBaby().ownerId === useStore().userId;
 

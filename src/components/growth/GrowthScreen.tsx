@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { BabyHeader } from '@/components/sessions/BabyHeader';
 import {
@@ -45,6 +46,15 @@ export function GrowthScreen() {
   const add = () => setSheet('new');
   const showChartOf = (saved: Measures) =>
     setMeasure([measure, ...MEASURES].find((name) => saved[name] !== null) ?? measure);
+  const last = measurements.length - 1;
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<Measurement>) => (
+      <CardSlice first={index === 0} last={index === last}>
+        <MeasurementRow measurement={item} onEdit={setSheet} />
+      </CardSlice>
+    ),
+    [last],
+  );
 
   return (
     <>
@@ -69,7 +79,7 @@ export function GrowthScreen() {
               value={measure}
               onChange={setMeasure}
             />
-            <QueryView query={query} height={300}>
+            <QueryView query={query} height={420}>
               {(all) => (
                 <>
                   <CurvesCard measure={measure} points={growthPoints(baby, all, measure)} />
@@ -94,11 +104,7 @@ export function GrowthScreen() {
         data={measurements}
         drawDistance={BELOW_A_CHART}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <CardSlice first={index === 0} last={index === measurements.length - 1}>
-            <MeasurementRow measurement={item} onEdit={setSheet} />
-          </CardSlice>
-        )}
+        renderItem={renderRow}
         ListFooterComponent={Credit}
       />
       {sheet && (

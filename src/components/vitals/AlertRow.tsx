@@ -1,5 +1,5 @@
 import { ListRow } from '@/components/shared';
-import { useFamily } from '@/hooks/useFamily';
+import { useMemberName } from '@/hooks/useFamily';
 import { useFormat } from '@/hooks/useFormat';
 import { MINUTE } from '@/lib/days';
 import type { Format } from '@/lib/format';
@@ -16,7 +16,7 @@ function acknowledgement({ acknowledgedAt }: Alert, name: string | undefined, fo
 export function AlertRow({ alert, dated }: { alert: Alert; dated: boolean }) {
   const { metric, side, startAt, endedAt } = alert;
   const format = useFormat();
-  const member = useFamily(alert.babyId).data?.members.find(({ userId }) => userId === alert.acknowledgedBy);
+  const acknowledger = useMemberName(alert.babyId, alert.acknowledgedBy);
   const quantity = (value: number | null) =>
     value === null || metric === 'position' ? '' : format.quantity(metric, value);
 
@@ -28,7 +28,7 @@ export function AlertRow({ alert, dated }: { alert: Alert; dated: boolean }) {
       : t('vitals.alerts.ended', { start, end: format.time(endedAt) }),
     alert.extreme !== null && t('vitals.alerts.reached', { reading: quantity(alert.extreme) }),
     alert.missed && t('vitals.alerts.missed'),
-    acknowledgement(alert, member?.displayName, format),
+    acknowledgement(alert, acknowledger, format),
   ];
   return (
     <ListRow

@@ -62,7 +62,7 @@ export function Screen({
 }
 
 /** A `drawDistance` for a short list under a chart that fills the screen: rows far below would only delay it. */
-export const BELOW_A_CHART = 30;
+export const BELOW_A_CHART = 10;
 
 interface ListScreenProps<Item> extends Pinned, FlashListProps<Item> {
   /** Scrolls away with the list. */
