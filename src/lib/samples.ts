@@ -11,6 +11,9 @@ export type Position = (typeof POSITIONS)[number];
 export const STAGES = ['awake', 'light', 'deep', 'rem'] as const;
 export type Stage = (typeof STAGES)[number];
 
+/** The order in which screens and the report show stages. */
+export const DEEPEST_FIRST: Stage[] = ['deep', 'light', 'rem', 'awake'];
+
 /** One body packet as it is stored: all integers, with null for a missing reading. */
 export interface Sample {
   seq: number;

@@ -2,6 +2,7 @@ import { shiftDay } from '@/lib/days';
 import { DEMO_PASSWORD } from '../../dev/logins';
 import {
   acceptNotice,
+  BABY_SETUP,
   agree,
   emailedLink,
   fill,
@@ -16,8 +17,6 @@ import {
 import { collectPrints, pdfPages } from './support/printing';
 import { openTab } from './support/steps';
 import { createCaregiver, createParent, expect, freshEmail, test } from './support/test';
-
-const BABY_SETUP = 'Who is Pipit for?';
 
 const inviteCode = (page) => text(page, /^[A-Z\d]{3} [A-Z\d]{3}$/);
 

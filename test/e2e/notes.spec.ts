@@ -1,10 +1,10 @@
 import { MAX_PHOTO_BYTES } from '@/lib/records';
 import { saveRecord } from '@/services/store';
 import { emulatorUrl } from '../../dev/emulatorSettings';
+import { button } from './support/steps';
 import { createCaregiver, createParent, expect, test } from './support/test';
 
 const LOCATION = 'GPS 52.5200 N 13.4050 E';
-const button = (page, name) => page.getByRole('button', { name });
 const textBox = (page) => page.getByRole('textbox', { name: 'Note' });
 
 /** A camera's JPEG: seeded noise, which compresses worst, with a location in its EXIF segment. */

@@ -1,7 +1,7 @@
 import { collectPrints, pdfPages } from './support/printing';
+import { button } from './support/steps';
 import { createCaregiver, createParent, expect, test } from './support/test';
 
-const button = (page, name) => page.getByRole('button', { name });
 const section = (page, name) => page.getByRole('checkbox', { name });
 const printsReach = (page, count) => expect.poll(() => page.printed.length).toBe(count);
 const atReports = { path: '/reports', before: collectPrints };

@@ -2,6 +2,7 @@ import { dayOf, shiftDay } from '@/lib/days';
 import { emulatorUrl } from '../../dev/emulatorSettings';
 import {
   acceptNotice,
+  BABY_SETUP,
   agree,
   emailedLink,
   fill,
@@ -18,8 +19,6 @@ import { field, openTab } from './support/steps';
 import { createParent, expect, freshEmail, test } from './support/test';
 
 const NOTICE = 'Pipit is not a medical device';
-const BABY_SETUP = 'Who is Pipit for?';
-
 test('check 1: the first sign-in shows the notice, which must be accepted, then an empty Baby setup', async ({
   phone,
 }) => {

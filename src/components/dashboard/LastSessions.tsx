@@ -5,6 +5,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLatestSessions } from '@/hooks/useLatest';
 import { useNow } from '@/hooks/useNow';
 import { HOUR, MINUTE, type Span } from '@/lib/days';
+import { minutesOf } from '@/lib/figures';
 import type { Format } from '@/lib/format';
 import { isInProgress } from '@/lib/inProgress';
 import type { Feed, Sleep } from '@/lib/records';
@@ -19,7 +20,7 @@ interface Words {
 /** A time of day alone is clear only until it comes round again. */
 const isRecent = (at: number, now: number) => now - at < 20 * HOUR;
 
-const lengthOf = ({ startAt, endAt }: Span, format: Format) => format.duration((endAt - startAt) / MINUTE);
+const lengthOf = (span: Span, format: Format) => format.duration(minutesOf(span));
 
 function feedWords(feed: Feed | undefined, now: number, format: Format): Words {
   const caption = t('dashboard.lastFeed');

@@ -2,11 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { stageLook } from '@/components/charts';
 import { Row, Swatch, Text, useTheme } from '@/components/shared';
 import type { Format } from '@/lib/format';
-import type { Stage } from '@/lib/samples';
+import { DEEPEST_FIRST } from '@/lib/samples';
 import type { StageMinutes } from '@/lib/sleep';
 import { space } from '@/theme';
-
-const DEEPEST_FIRST: Stage[] = ['deep', 'light', 'rem', 'awake'];
 
 export const stagesOf = (sleep: StageMinutes) =>
   DEEPEST_FIRST.map((stage) => ({ ...stageLook(stage), minutes: sleep[`${stage}Min`] }));

@@ -3,6 +3,8 @@ import { emulatorUrl, PROJECT_ID } from '../../../dev/emulatorSettings';
 import { DEMO_PASSWORD } from '../../../dev/logins';
 import { field } from './steps';
 
+export const BABY_SETUP = 'Who is Pipit for?';
+
 // Screens further down a stack stay in the page, hidden.
 export const text = (page, words) => page.getByText(words).filter({ visible: true });
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });

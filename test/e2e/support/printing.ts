@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { printOn } from '../../../dev/reporting/print';
 
 /** Pass as a phone's `before`: collects in `page.printed` each document that the print dialog opens for. */
 export async function collectPrints(page) {
@@ -10,9 +11,7 @@ export async function collectPrints(page) {
 /** The text of each page of the PDF that "Save as PDF" would make of a document. */
 export async function pdfPages(browser, html) {
   const page = await browser.newPage();
-  await page.setContent(html);
-  await page.evaluate('document.fonts.ready');
-  const input = await page.pdf({ preferCSSPageSize: true, printBackground: true });
+  const input = await printOn(page, html);
   await page.close();
   return execFileSync('pdftotext', ['-layout', '-', '-'], { input, encoding: 'utf8' })
     .split('\f')

@@ -1,5 +1,5 @@
 import type { Night, SleepFigures } from '@/lib/figures';
-import type { Stage } from '@/lib/samples';
+import { DEEPEST_FIRST, type Stage } from '@/lib/samples';
 import { t } from '@/locales';
 import { BarChart } from '../../../charts/BarChart';
 import { Hypnogram, stageLook } from '../../../charts/Hypnogram';
@@ -7,8 +7,6 @@ import { chartBlock } from '../../parts/blocks';
 import type { LegendKey } from '../../parts/Legend';
 import type { Brief } from '../../section';
 import { barKeys, chartPeriods, sessionBar } from '../trends';
-
-export const DEEPEST_FIRST: Stage[] = ['deep', 'light', 'rem', 'awake'];
 
 export const stagesIn = (minutes: Record<Stage, number>) =>
   DEEPEST_FIRST.filter((stage) => minutes[stage] > 0);

@@ -1,10 +1,11 @@
 import { MINUTE } from '@/lib/days';
 import type { SleepFigures, SleepRow, SleepStats } from '@/lib/figures';
+import { DEEPEST_FIRST } from '@/lib/samples';
 import { t } from '@/locales';
 import { tableBlock } from '../../parts/table';
 import type { Brief } from '../../section';
 import { keepLatest, averagesTable, type StatsColumn } from '../tables';
-import { DEEPEST_FIRST, stagesIn } from './charts';
+import { stagesIn } from './charts';
 
 export const sleepTable = (brief: Brief, figures: SleepFigures, whole: SleepStats) =>
   averagesTable(brief, figures, [
