@@ -133,6 +133,8 @@ test('notes come newest first, a page at a time, and can be edited and deleted',
   await textBox(page).fill('First smile');
   await button(page, 'Save note').click();
   await expect(top).toContainText('First smile');
+  // Seven are in sight, and the list has drawn no others while the editor covered it.
+  await expect(page.getByRole('article')).toHaveCount(7);
 
   await button(top, 'Edit note').click();
   await button(page, 'Delete note').click();

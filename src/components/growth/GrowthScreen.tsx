@@ -1,9 +1,6 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 import { BabyHeader } from '@/components/sessions/BabyHeader';
 import {
-  BELOW_A_CHART,
   Button,
   CardSlice,
   Column,
@@ -28,7 +25,7 @@ import { MeasurementSheet } from './MeasurementSheet';
 
 function Credit() {
   return (
-    <Column gap={0} style={styles.credit}>
+    <Column gap={0}>
       <Text variant="caption" color="muted" center>
         {t('growth.credit')}
       </Text>
@@ -46,15 +43,6 @@ export function GrowthScreen() {
   const add = () => setSheet('new');
   const showChartOf = (saved: Measures) =>
     setMeasure([measure, ...MEASURES].find((name) => saved[name] !== null) ?? measure);
-  const last = measurements.length - 1;
-  const renderRow = useCallback(
-    ({ item, index }: ListRenderItemInfo<Measurement>) => (
-      <CardSlice first={index === 0} last={index === last}>
-        <MeasurementRow measurement={item} onEdit={setSheet} />
-      </CardSlice>
-    ),
-    [last],
-  );
 
   return (
     <>
@@ -101,11 +89,14 @@ export function GrowthScreen() {
             </QueryView>
           </>
         }
-        data={measurements}
-        drawDistance={BELOW_A_CHART}
-        keyExtractor={({ id }) => id}
-        renderItem={renderRow}
-        ListFooterComponent={Credit}
+        rows={measurements}
+        keyOf={({ id }) => id}
+        renderRow={(measurement, place) => (
+          <CardSlice {...place}>
+            <MeasurementRow measurement={measurement} onEdit={setSheet} />
+          </CardSlice>
+        )}
+        end={<Credit />}
       />
       {sheet && (
         <MeasurementSheet
@@ -117,5 +108,3 @@ export function GrowthScreen() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ credit: { paddingTop: space.md } });

@@ -10,8 +10,7 @@ import { NoteCard } from './NoteCard';
 export function NotesScreen() {
   const { name } = useBaby();
   const notes = useNotes();
-  // The list reports its end again for each new array.
-  const rows = useMemo(() => notes.data?.pages.flat(), [notes.data]);
+  const rows = useMemo(() => notes.data?.pages.flat() ?? [], [notes.data]);
   const unfinished = useNoteWithDraft(NEW_NOTE).data?.draft;
   return (
     <ListScreen
@@ -34,9 +33,9 @@ export function NotesScreen() {
           )}
         </QueryView>
       }
-      data={rows}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <NoteCard note={item} />}
+      rows={rows}
+      keyOf={({ id }) => id}
+      renderRow={(note) => <NoteCard note={note} />}
       onEndReached={() => notes.hasNextPage && notes.fetchNextPage({ cancelRefetch: false })}
     />
   );

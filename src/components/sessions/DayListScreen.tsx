@@ -30,7 +30,7 @@ export function DayListScreen<Session extends { id: string; source?: string }, T
   const format = useFormat();
   const today = useToday();
   const pages = query.isError ? undefined : query.data?.pages;
-  const items = useMemo(
+  const rows = useMemo(
     () =>
       (pages ?? [])
         .flatMap((page) => page.days)
@@ -41,24 +41,23 @@ export function DayListScreen<Session extends { id: string; source?: string }, T
   return (
     <ListScreen
       top={top}
-      data={items}
-      keyExtractor={({ totals, session }) => `${totals.date} ${session?.id}`}
-      getItemType={({ session }) => (session ? (session.source ?? 'session') : 'day')}
-      renderItem={({ item: { totals, sessions, session }, index }) =>
+      rows={rows}
+      keyOf={({ totals, session }) => `${totals.date} ${session?.id}`}
+      kindOf={({ session }) => (session ? (session.source ?? 'session') : 'day')}
+      renderRow={({ totals, sessions, session }, { first }) =>
         session ? (
           <CardSlice first={session === sessions[0]} last={session === sessions.at(-1)}>
             {renderSession(session, totals.date)}
           </CardSlice>
         ) : (
-          <Column gap={4} style={[styles.title, index > 0 && styles.spaced]}>
+          <Column gap={4} style={[styles.title, !first && styles.spaced]}>
             <SectionTitle title={format.relativeDay(totals.date, today)} right={summaryOf(totals)} />
-            {index === 0 && legend}
+            {first && legend}
           </Column>
         )
       }
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
-      ListFooterComponent={query.hasNextPage && !query.isError ? <Spinner /> : null}
-      ListFooterComponentStyle={styles.spaced}
+      end={query.hasNextPage && !query.isError && <Spinner />}
       empty={
         <QueryView query={query} height={240}>
           {() => empty}

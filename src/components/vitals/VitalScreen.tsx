@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
 import {
   BackHeader,
-  BELOW_A_CHART,
   CardSlice,
   EmptyState,
   Hint,
@@ -22,7 +20,6 @@ import type { Metric } from '@/lib/samples';
 import { PERIOD_VIEWS } from '@/lib/periodViews';
 import { t } from '@/locales';
 import type { MetricHistory } from '@/services/vitalHistory';
-import { space } from '@/theme';
 import { AlertRow } from './AlertRow';
 import { METRIC_ICONS } from './metricIcons';
 import { PositionCard } from './PositionCard';
@@ -80,18 +77,14 @@ export function VitalScreen({ metric }: { metric: Metric }) {
           </QueryView>
         </>
       }
-      data={alerts}
-      drawDistance={BELOW_A_CHART}
-      keyExtractor={(alert) => alert.id}
-      renderItem={({ item, index }) => (
-        <CardSlice first={index === 0} last={index === alerts.length - 1}>
-          <AlertRow alert={item} dated={view !== 'day' || dayOf(item.startAt) !== range.to} />
+      rows={alerts}
+      keyOf={({ id }) => id}
+      renderRow={(alert, place) => (
+        <CardSlice {...place}>
+          <AlertRow alert={alert} dated={view !== 'day' || dayOf(alert.startAt) !== range.to} />
         </CardSlice>
       )}
-      ListFooterComponent={WellnessLine}
-      ListFooterComponentStyle={styles.footer}
+      end={<WellnessLine />}
     />
   );
 }
-
-const styles = StyleSheet.create({ footer: { paddingTop: space.lg } });
