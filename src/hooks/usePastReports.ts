@@ -8,7 +8,7 @@ import { deleteReport, isOnThisPhone, readPages, readReports } from '@/services/
 import { findRecord } from '@/services/store';
 import { useStorePages } from './useStoreQuery';
 
-const PAGE = 10;
+const PAGE = 5;
 
 export type PastReport = Report & { onThisPhone: boolean };
 

@@ -2,13 +2,16 @@ import { useState } from 'react';
 import { useBaby } from '@/context/baby';
 import type { DayRange } from '@/lib/days';
 import { frameOf } from '@/lib/figures';
+import type { Baby } from '@/lib/records';
+import { presetRange } from '@/lib/report';
 import { checkReportForm, openingForm, type ReportForm } from '@/lib/reportForm';
 import { readRangeContents } from '@/services/figures';
 import { readReports } from '@/services/reports/pastReports';
 import { rememberedForm } from '@/services/reports/rememberedForm';
+import type { Db } from '@/services/store';
 import { useToday } from './useNow';
 import { useStoreAction } from './useStoreAction';
-import { useStoreQuery } from './useStoreQuery';
+import { useReadAhead, useStoreQuery } from './useStoreQuery';
 
 /** The choices on the Reports screen, which are remembered for each baby. */
 export function useReportForm() {
@@ -39,12 +42,17 @@ export function useReportForm() {
 
 export type ReportFormState = ReturnType<typeof useReportForm>;
 
-/** What each section has in a range, for the section cards. */
+const contentsQuery = (baby: Baby, range: DayRange) =>
+  [
+    ['rangeContents', baby, range],
+    (db: Db) => readRangeContents(db, baby.id, frameOf(baby, range, Date.now())),
+  ] as const;
+
+/** What each section has in a range, for the section cards. The longest range is counted ahead of its tap. */
 export function useRangeContents(range: DayRange, enabled: boolean) {
   const baby = useBaby();
-  return useStoreQuery(
-    ['rangeContents', baby, range],
-    (db) => readRangeContents(db, baby.id, frameOf(baby, range, Date.now())),
-    { enabled },
-  );
+  const sinceBirth = presetRange('sinceBirth', { today: useToday(), birthDate: baby.birthDate });
+  const shown = useStoreQuery(...contentsQuery(baby, range), { enabled });
+  useReadAhead(...contentsQuery(baby, sinceBirth), shown.isSuccess);
+  return shown;
 }

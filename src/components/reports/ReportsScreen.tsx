@@ -1,7 +1,8 @@
+import type { PropsWithChildren } from 'react';
 import { HeaderCard, Mark, Screen } from '@/components/shared';
 import { useBaby } from '@/context/baby';
 import { useReportForm } from '@/hooks/useReportForm';
-import { useReportMaker } from '@/hooks/useReportMaker';
+import { useReportMaker, type ReportMaker } from '@/hooks/useReportMaker';
 import type { ReportChoice } from '@/lib/report';
 import { t } from '@/locales';
 import { MakerStatus } from './MakerStatus';
@@ -9,17 +10,21 @@ import { ReportButtons, ReportChoices } from './NewReport';
 import { PastReports } from './PastReports';
 import { useCompose } from './useCompose';
 
-function Reports({ name }: { name: string }) {
+interface FormProps extends PropsWithChildren {
+  maker: ReportMaker;
+  onCreate: (choice: ReportChoice) => void;
+}
+
+/** It takes the past reports as children, so that typing does not draw them again. */
+function ReportForm({ maker, onCreate, children }: FormProps) {
+  const { name } = useBaby();
   const state = useReportForm();
-  const maker = useReportMaker();
-  const compose = useCompose();
-  const create = (choice: ReportChoice) => maker.make(choice, () => compose(choice));
   return (
     <Screen
       footer={
         <>
           <MakerStatus maker={maker} />
-          <ReportButtons state={state} busy={maker.busy} onCreate={create} />
+          <ReportButtons state={state} busy={maker.busy} onCreate={onCreate} />
         </>
       }
     >
@@ -29,13 +34,21 @@ function Reports({ name }: { name: string }) {
         right={<Mark size={56} />}
       />
       <ReportChoices state={state} />
-      <PastReports onShare={maker.share} onMakeAgain={create} />
+      {children}
     </Screen>
   );
 }
 
-/** Starts afresh for each baby, so that Retry never makes one twin's report under the other's name. */
-export function ReportsScreen() {
-  const { id, name } = useBaby();
-  return <Reports key={id} name={name} />;
+function Reports() {
+  const maker = useReportMaker();
+  const compose = useCompose();
+  const create = (choice: ReportChoice) => maker.make(choice, () => compose(choice));
+  return (
+    <ReportForm maker={maker} onCreate={create}>
+      <PastReports onShare={maker.share} onMakeAgain={create} />
+    </ReportForm>
+  );
 }
+
+/** Starts afresh for each baby, so that Retry never makes one twin's report under the other's name. */
+export const ReportsScreen = () => <Reports key={useBaby().id} />;
