@@ -1,4 +1,4 @@
-import { HOUR, SECOND } from '@/lib/days';
+import { DAY, HOUR, SECOND } from '@/lib/days';
 import { simulatePackets } from '../../test/sim/baby';
 import type { SimulatedBaby } from '../../test/sim/baby/routine';
 import type { Fields, SimulatedSensor } from '../../test/sim/sensor';
@@ -15,7 +15,7 @@ export function wear(sensor: SimulatedSensor, baby: SimulatedBaby): void {
   ];
   let plannedTo = Date.now();
   let planned: ReturnType<typeof packets> = [];
-  for (const packet of packets(plannedTo - 24 * HOUR, plannedTo)) sensor.keep(packet, packet.ts * SECOND);
+  for (const packet of packets(plannedTo - DAY, plannedTo)) sensor.keep(packet, packet.ts * SECOND);
 
   setInterval(() => {
     const now = Date.now();

@@ -1,5 +1,5 @@
 import { t } from '@/locales';
-import { HOUR } from './days';
+import { DAY } from './days';
 import type { Format } from './format';
 import type { AlertEvent } from './records';
 
@@ -21,7 +21,7 @@ export const aboutBaby = (title: string, name: string | undefined) =>
 
 /** A time alone would pass off last week as today. */
 const moment = (format: Format, at: number, now: number) =>
-  now - at < 24 * HOUR ? format.time(at) : format.dateTime(at);
+  now - at < DAY ? format.time(at) : format.dateTime(at);
 
 /** `reading` is the live one. Without it the text makes no claim about the present. */
 export function alertWording(

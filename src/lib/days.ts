@@ -20,6 +20,8 @@ export interface Span {
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
+/** A length of time. A day of the calendar can be an hour shorter or longer: see `daySpan`. */
+export const DAY = 24 * HOUR;
 
 export const dayOf = (instant: number | Date): Day => lightFormat(instant, 'yyyy-MM-dd');
 
@@ -31,7 +33,7 @@ export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(parseISO(
 /** How many days `to` lies after `from`. From the birth date this is the age, day 0 at birth. */
 export const daysBetween = (from: Day, to: Day): number =>
   // A bare date parses as UTC, where every day has 24 hours.
-  (Date.parse(to) - Date.parse(from)) / (24 * HOUR);
+  (Date.parse(to) - Date.parse(from)) / DAY;
 
 export const dayCount = ({ from, to }: DayRange): number => daysBetween(from, to) + 1;
 

@@ -1,9 +1,9 @@
 import mitt from 'mitt';
-import { HOUR } from '@/lib/days';
+import { DAY } from '@/lib/days';
 import type { SensorKind } from '@/lib/records';
 import type { PacketMark } from '@/services/sensorLink';
 
-const BUFFER_MS = 24 * HOUR;
+const BUFFER_MS = DAY;
 
 /** A packet's readings. The sensor adds `seq` and `ts` unless they are given. */
 export type Fields = Partial<PacketMark> & { bat?: number; [reading: string]: unknown };

@@ -4,7 +4,7 @@ import { Button, Column, Row, Text } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow, useToday } from '@/hooks/useNow';
 import { useFeedingFigures } from '@/hooks/useSessions';
-import { HOUR, MINUTE } from '@/lib/days';
+import { DAY, MINUTE } from '@/lib/days';
 import type { Feed } from '@/lib/records';
 import { t } from '@/locales';
 
@@ -18,7 +18,7 @@ function SinceLastFeed({ feed }: { feed: Feed }) {
         {t('feeding.lastFeed')}
       </Text>
       <Text variant="strong">
-        {elapsed < 24 * HOUR
+        {elapsed < DAY
           ? t('feeding.ago', { duration: format.duration(elapsed / MINUTE) })
           : format.ago(elapsed)}
       </Text>

@@ -18,7 +18,6 @@ import { growthPoints, MEASURES, type Measure } from '@/lib/growth';
 import type { Measures } from '@/lib/growth/form';
 import type { Measurement } from '@/lib/records';
 import { t } from '@/locales';
-import { space } from '@/theme';
 import { CurvesCard } from './CurvesCard';
 import { MeasurementRow } from './MeasurementRow';
 import { MeasurementSheet } from './MeasurementSheet';

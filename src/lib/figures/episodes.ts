@@ -1,5 +1,5 @@
 import { sort } from 'd3-array';
-import { HOUR, MINUTE, SECOND, type Span } from '../days';
+import { DAY, MINUTE, SECOND, type Span } from '../days';
 import type { AlertEvent } from '../records';
 import { readingOf, type Sample, type Vital } from '../samples';
 import { minutesOf, overlapOf } from './frame';
@@ -7,7 +7,7 @@ import type { Frame } from './types';
 
 const CHARTED_EPISODES = 2;
 const CHART_MARGIN = 15 * MINUTE;
-const LONGEST_CHART = 24 * HOUR;
+const LONGEST_CHART = DAY;
 
 interface EventFacts extends Pick<
   AlertEvent,

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
 import { t } from '@/locales';
-import { dayOf, daysBetween, dayStart, HOUR, MINUTE, SECOND, type Day } from '../days';
+import { DAY, dayOf, daysBetween, dayStart, HOUR, MINUTE, SECOND, type Day } from '../days';
 
 /** A calendar date, or an instant on that date. */
 type When = Day | number;
@@ -82,8 +82,8 @@ export function dateFormats(locale: string, chosenClock?: boolean | null) {
       const whole = (length: number) => ({ count: Math.max(0, Math.floor(elapsedMs / length)) });
       if (elapsedMs < MINUTE) return t('format.secondsAgo', whole(SECOND));
       if (elapsedMs < HOUR) return t('format.minutesAgo', whole(MINUTE));
-      if (elapsedMs < 24 * HOUR) return t('format.hoursAgo', whole(HOUR));
-      return t('format.daysAgo', whole(24 * HOUR));
+      if (elapsedMs < DAY) return t('format.hoursAgo', whole(HOUR));
+      return t('format.daysAgo', whole(DAY));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { and, eq, gte, isNull, or } from 'drizzle-orm';
 import { episodeOf, eventsFor, overlaps, RUN_BREAK_SECONDS, traceEpisodes } from '@/lib/alerts';
-import { HOUR, SECOND } from '@/lib/days';
+import { DAY, SECOND } from '@/lib/days';
 import { alertEvents, type AlertEvent } from '@/lib/records';
 import { METRICS, type Sample } from '@/lib/samples';
 import { lacksSamples, replaceDerived, type Scope } from '../ingest/derived';
@@ -47,7 +47,7 @@ async function longOpen(
   from: number,
   live: ReadonlySet<number>,
 ) {
-  const events = stored.filter(({ startAt, endedAt }) => endedAt === null && startAt < from - 24 * HOUR);
+  const events = stored.filter(({ startAt, endedAt }) => endedAt === null && startAt < from - DAY);
   if (events.length === 0) return events;
   return (await readStreamSince(tx.db, stream, from)).every(({ seq }) => live.has(seq)) ? events : [];
 }

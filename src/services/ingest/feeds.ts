@@ -1,5 +1,5 @@
 import { and, desc, eq, gte, isNotNull, lte } from 'drizzle-orm';
-import { HOUR, SECOND } from '@/lib/days';
+import { DAY, SECOND } from '@/lib/days';
 import {
   closingTs,
   cutSpells,
@@ -36,7 +36,7 @@ async function wasHeardElsewhere(db: Db, babyId: string, id: string, spell: Spel
   if (entry) return isTombstone(entry);
   const startAt = spell.firstTs * SECOND;
   const overlapping = and(
-    gte(feeds.startAt, startAt - 24 * HOUR),
+    gte(feeds.startAt, startAt - DAY),
     lte(feeds.startAt, (spell.lastFlowTs ?? spell.firstTs) * SECOND),
     gte(feeds.endAt, startAt),
   );

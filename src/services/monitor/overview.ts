@@ -1,5 +1,5 @@
 import type { Notice } from '@/lib/concerns';
-import { HOUR, SECOND } from '@/lib/days';
+import { DAY, SECOND } from '@/lib/days';
 import { babies, users, type Sensor, type Units } from '@/lib/records';
 import { readingOf, type Metric, type Sample } from '@/lib/samples';
 import { hasSlipped, SILENCE_LIMIT, statusOf, type SensorStatus } from '@/lib/sensors';
@@ -11,7 +11,7 @@ import type { Db } from '../store';
 import type { ChannelState } from './channel';
 
 /** An episode that no phone heard live is pointed out for as long as a backfill can reach. */
-const MISSED_FOR = 24 * HOUR;
+const MISSED_FOR = DAY;
 const MOST_URGENT_FIRST: Metric[] = ['spo2', 'heartRate', 'position', 'skinTemp'];
 
 /** The state of monitoring for all of the account's babies. */

@@ -1,8 +1,8 @@
 import { and, eq, gt, gte, lt, type Column } from 'drizzle-orm';
-import { HOUR, type Span } from '@/lib/days';
+import { DAY, type Span } from '@/lib/days';
 
 /** Longer than any session or day, and short enough that a look-up does not grow with the baby's age. */
-const LONGEST_ROW = 7 * 24 * HOUR;
+const LONGEST_ROW = 7 * DAY;
 
 /** The condition for a baby's rows that reach into a span. */
 export const reaching = (

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { range } from 'd3-array';
 import { composeReport } from '@/components/document';
-import { dayOf, dayStart, HOUR, lastDays, MINUTE, phoneTimeZone, shiftDay } from '@/lib/days';
+import { DAY, dayOf, dayStart, HOUR, lastDays, MINUTE, phoneTimeZone, shiftDay } from '@/lib/days';
 import { createFormat } from '@/lib/format';
 import { REPORT_SECTIONS } from '@/lib/records';
 import { parseRecording, playRecording } from '../../../dev/recording';
@@ -103,7 +103,7 @@ function* fiveYears() {
       calm: age > 200,
       birthDate: shiftDay(date, -Math.min(age, 150 + (age % 170))),
       from,
-      to: Math.min(NOW, from + 24 * HOUR),
+      to: Math.min(NOW, from + DAY),
     })) {
       if (line.type === 'body') yield { ...line, seq: Math.floor(line.ts / 60) };
       else if (line.type === 'feed') yield line;

@@ -1,4 +1,4 @@
-import { dayStart, HOUR, MINUTE, SECOND, type Span } from '@/lib/days';
+import { DAY, dayStart, MINUTE, SECOND, type Span } from '@/lib/days';
 import type { Position, Stage } from '@/lib/samples';
 import { roundTo } from '@/lib/units';
 import type { PacketLine } from '../../../dev/recording';
@@ -62,7 +62,7 @@ export function bodyLines(baby: SimulatedBaby, plan: DayPlan): PacketLine[] {
     const at = plan.startAt + minute * MINUTE;
     const isAwake = stage === 'awake';
     const rate = clamp(restingRate + BEATS_OVER_DEEP[stage] + beats() * (isAwake ? 2 : 1), 101, 176);
-    const temp = usualTemp + 0.2 * Math.cos((2 * Math.PI * (at - plan.at(16.5))) / (24 * HOUR)) + warmth();
+    const temp = usualTemp + 0.2 * Math.cos((2 * Math.PI * (at - plan.at(16.5))) / DAY) + warmth();
     const saturation = clamp((isAwake ? 98.3 : 97.5) + oxygen(), 94, 100);
     if (isSilent(at)) return [];
     const seq = (at - born) / MINUTE + 1;

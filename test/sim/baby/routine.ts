@@ -1,5 +1,5 @@
 import { addDays, parseISO } from 'date-fns';
-import { HOUR, MINUTE, SECOND, type Day, type Span } from '@/lib/days';
+import { DAY, MINUTE, SECOND, type Day, type Span } from '@/lib/days';
 import { expectedMl } from '@/lib/feeding';
 import type { Feed, Sex } from '@/lib/records';
 import { diceFor, type Dice } from './dice';
@@ -78,7 +78,7 @@ export function planDay({ seed, birthDate, eightBottles }: SimulatedBaby, age: n
   const [startAt, endAt] = [onClock(WAKING_HOUR), onClock(WAKING_HOUR + 24)];
   // When the clocks change, the whole day stretches or shrinks, so that its order holds.
   const at = (hour: number) =>
-    startAt + Math.round(((hour - WAKING_HOUR) * 60 * (endAt - startAt)) / (24 * HOUR)) * MINUTE;
+    startAt + Math.round(((hour - WAKING_HOUR) * 60 * (endAt - startAt)) / DAY) * MINUTE;
   // A day runs early or late as a whole, most of all at its middle.
   const lateness = dice.between(-0.4, 0.4);
   const near = (hour: number) =>

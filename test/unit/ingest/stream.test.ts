@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@/lib/days';
+import { DAY, HOUR, MINUTE } from '@/lib/days';
 import { placeSamples, readSampleBlock, sampleBlockId } from '@/services/ingest';
 import { placeEntry } from '@/services/store';
 import { outbox } from '@/services/store/tables/outbox';
@@ -41,7 +41,7 @@ describe('repeats, holes and restarts', () => {
 
   test('a hole older than the sensor’s 24 h is given up', async () => {
     await phone.hear([...steady('10:00', 2), ...steady('10:10', 2, 11)]);
-    phone.store.clock.now = at('10:09') + 24 * HOUR;
+    phone.store.clock.now = at('10:09') + DAY;
     expect((await phone.cursor('body')).seq).toBe(2);
     phone.store.clock.now += MINUTE;
     expect((await phone.cursor('body')).seq).toBe(12);
@@ -77,13 +77,13 @@ describe('a wrong clock', () => {
     expect(await phone.hear(steady('12:00:45', 1, 50), () => at('12:00'))).toMatchObject({
       clockWrong: false,
     });
-    const tomorrow = restamped(steady('12:01', 1, 51), 24 * HOUR);
+    const tomorrow = restamped(steady('12:01', 1, 51), DAY);
     expect(await phone.hear(tomorrow, () => at('12:01'))).toMatchObject({ clockWrong: true });
     expect(await phone.backfill(tomorrow)).toMatchObject({ stored: 0 });
     expect(timesOf(await phone.samples())).toEqual(timesOf(steady('12:00', 2)));
   });
 
-  test.each([-at('00:00'), -3 * HOUR, 10 * MINUTE, 24 * HOUR])(
+  test.each([-at('00:00'), -3 * HOUR, 10 * MINUTE, DAY])(
     'off by %d ms, it does not silence a live alert',
     async (off) => {
       await phone.hear(

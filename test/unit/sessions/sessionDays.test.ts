@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 import fc from 'fast-check';
 import { daySpan, dayStart, MINUTE } from '@/lib/days';
-import { frameOf, minutesOf, overlapOf, valuesOf } from '@/lib/figures';
+import { frameOf, keyFigure, minutesOf, overlapOf, valuesOf } from '@/lib/figures';
 import { feeds, sleeps } from '@/lib/records';
 import { readFeedingFigures, readSleepFigures } from '@/services/figures';
 import { readFeedDays, readSleepDays } from '@/services/sessionDays';
@@ -99,8 +99,8 @@ test.each([
   );
   const [screen, report] = await Promise.all(
     readers.map(async (read) => {
-      const { whole, series } = await store.read((db) => read(db, baby.id, frameOf(baby, range, now)));
-      return valuesOf([whole, ...series], scoreOf);
+      const trend = await store.read((db) => read(db, baby.id, frameOf(baby, range, now)));
+      return [keyFigure(trend, scoreOf), ...valuesOf(trend, scoreOf)];
     }),
   );
   expect(screen).toEqual(report);

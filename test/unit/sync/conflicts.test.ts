@@ -1,4 +1,4 @@
-import { HOUR } from '@/lib/days';
+import { DAY } from '@/lib/days';
 import { Refusal } from '@/lib/refusal';
 import { settle } from '@/services/ingest';
 import { readUnsaved } from '@/services/sync/unsaved';
@@ -71,7 +71,7 @@ test('of two edits in the same millisecond, the first to arrive wins everywhere'
 
 test('a phone whose clock is behind can still change what it has seen', async () => {
   const { tablet, phones, moment } = await sharedNote();
-  tablet.clockAhead = -24 * HOUR;
+  tablet.clockAhead = -DAY;
   await writeNote(tablet, 'rash', 'Fading');
   await moment();
   expect(phones.map(texts)).toEqual(Array(3).fill(['Fading']));

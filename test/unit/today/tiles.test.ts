@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { DEFAULT_LIMITS } from '@/lib/alerts';
-import { HOUR, MINUTE } from '@/lib/days';
+import { DAY, HOUR, MINUTE } from '@/lib/days';
 import { isInProgress } from '@/lib/inProgress';
 import { recentValues, tileOf } from '@/lib/tiles';
 import { placeSamples } from '@/services/ingest';
@@ -89,9 +89,9 @@ test('a sensor whose clock runs ahead neither gives a negative age nor stays liv
     reading: { value: 128, age: 0 },
   });
 
-  await today.hear(bodyPackets(at('12:01') + 24 * HOUR, heartRates(130), 51), () => at('12:01'));
+  await today.hear(bodyPackets(at('12:01') + DAY, heartRates(130), 51), () => at('12:01'));
   expect((await today.tile('heartRate', at('12:04:01'))).state).toBe('stale');
-  expect((await today.tile('heartRate', at('12:01') + 24 * HOUR)).state).toBe('stale');
+  expect((await today.tile('heartRate', at('12:01') + DAY)).state).toBe('stale');
 });
 
 test.each([10, 180])(

@@ -1,4 +1,4 @@
-import { HOUR } from '@/lib/days';
+import { DAY, HOUR } from '@/lib/days';
 import { PERIOD_VIEWS, periodWindow } from '@/lib/periodViews';
 import { positionSpans } from '@/lib/positions';
 import { readVitalHistory } from '@/services/vitalHistory';
@@ -45,7 +45,7 @@ test('every view gives the same figures, and only Day reads samples', async () =
 
 test('an alert shows for its own vital, on each day that it touches', async () => {
   const phone = await openNursery();
-  await phone.hear(bodyPackets(at('23:55') - 24 * HOUR, heartRates(times(8, 190), times(3, 130))));
+  await phone.hear(bodyPackets(at('23:55') - DAY, heartRates(times(8, 190), times(3, 130))));
   const count = async (metric, last) => (await history(phone, metric, 'day', { last })).alerts.length;
 
   expect(await count('heartRate', '2026-06-13')).toBe(0);
