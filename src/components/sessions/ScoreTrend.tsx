@@ -19,7 +19,7 @@ export function ScoreTrend<Stats>({ subject, trend, scoreOf, days }: Props<Stats
   const format = useFormat();
   const title = t(`${subject}.score`);
   const average = keyFigure(trend, scoreOf).value;
-  const periods = valuesOf(trend.series, scoreOf);
+  const periods = valuesOf(trend, scoreOf);
   const scores = periods.flatMap(({ value }) => (value === null ? [] : format.value('score', value)));
   const basis = [
     t('sessions.averageOf', { count: days }),

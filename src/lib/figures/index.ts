@@ -8,6 +8,6 @@ export * from './positions';
 export * from './readings';
 export * from './sleep';
 export type { SleepRow } from './sleepParts';
-export { keyFigure, valuesOf } from './trend';
+export { chartPeriods, keyFigure, valuesOf } from './trend';
 export * from './types';
 export * from './vitals';

@@ -1,4 +1,4 @@
-import type { DayRange } from '../days';
+import { dayOf } from '../days';
 import type { DaySpan, Extremes, Frame, Period, PeriodFigures, Trend } from './types';
 
 /** Today is a part day for every figure. */
@@ -46,6 +46,7 @@ export function trendOf<Entry extends { partial: boolean }, Stats>(
     halves: frame.halves && [figuresOf(frame.halves[0]), figuresOf(frame.halves[1])],
     series: frame.series.map(figuresOf),
     table: frame.table.map(figuresOf),
+    today: dayOf(frame.now),
     partDays,
     partDaysCounted,
   };
@@ -74,19 +75,25 @@ export function extremesOf<Key extends string>(rows: Record<Key, number>[], key:
 
 type Picker<Stats> = (stats: Stats) => number | null | undefined;
 
-const valueOf = <Stats>({ stats }: PeriodFigures<Stats>, pick: Picker<Stats>) =>
+const valueOf = <Stats>({ stats }: { stats: Stats | null }, pick: Picker<Stats>) =>
   stats === null ? null : (pick(stats) ?? null);
 
-/** One figure through a run of periods, as the charts take it. */
-export const valuesOf = <Stats>(
-  periods: PeriodFigures<Stats>[],
-  pick: Picker<Stats>,
-): (DayRange & { value: number | null; part: boolean })[] =>
-  periods.map((period) => ({
+/** A trend's periods for a chart. Where most days are part days they all count, so only today is marked. */
+export const chartPeriods = <Stats>({ series, partDaysCounted, today }: Trend<Stats>) =>
+  series.map(({ from, to, partial, stats }) => ({
+    from,
+    to,
+    stats,
+    part: partial && (!partDaysCounted || to >= today),
+  }));
+
+/** One figure through a trend's periods, as the charts take it. */
+export const valuesOf = <Stats>(trend: Trend<Stats>, pick: Picker<Stats>) =>
+  chartPeriods(trend).map((period) => ({
     from: period.from,
     to: period.to,
     value: valueOf(period, pick),
-    part: period.partial,
+    part: period.part,
   }));
 
 /** One figure for the whole range and for each half. A half with no day that counts has none. */

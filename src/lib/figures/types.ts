@@ -51,6 +51,7 @@ export interface Trend<Stats> {
   halves: [PeriodFigures<Stats>, PeriodFigures<Stats>] | null;
   series: PeriodFigures<Stats>[];
   table: PeriodFigures<Stats>[];
+  today: Day;
   partDays: Day[];
   /** Most days were part days, so all of them count, and the figure must say so. */
   partDaysCounted: boolean;

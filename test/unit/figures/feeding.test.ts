@@ -52,7 +52,7 @@ it('averages over the days with data, and leaves a break for one without', async
     stats: { totals: { bottleMl: 210 }, feedsPerDay: 2, bottle: { mlPerDay: 70 } },
   });
   expect(
-    valuesOf(feeding.series, mlPerDay)
+    valuesOf(feeding, mlPerDay)
       .map(({ value }) => value)
       .slice(5),
   ).toEqual([null, 40, 60, null, 110]);
@@ -116,7 +116,7 @@ describe('today', () => {
       daysCounted: 1,
       stats: { totals: { bottleMl: 600 }, bottle: { dayMl: { min: 100 } } },
     });
-    expect(valuesOf(feeding.series, mlPerDay)[1]).toMatchObject({ value: 100, part: true });
+    expect(valuesOf(feeding, mlPerDay)[1]).toMatchObject({ value: 100, part: true });
     expect(keyFigure(feeding, mlPerDay)).toEqual({ value: 500, first: 500, second: null });
   });
 

@@ -1,3 +1,4 @@
+import { chartPeriods } from '@/lib/figures';
 import { stages } from '../../support/nursery';
 import { everyMinute, recordedBaby, sleep } from '../../support/recorded';
 import { setZone } from '../../support/zone';
@@ -86,10 +87,13 @@ it('counts every day, and says so, when the sensor is mostly worn at night', asy
     ...trackedDay('2026-06-02', 300, 400),
     ...trackedDay('2026-06-03', 300, 400),
   ]);
-  expect((await figures()).sleep).toMatchObject({
+  const { sleep: trend } = await figures();
+  expect(trend).toMatchObject({
     partDaysCounted: true,
     whole: { daysCounted: 3, stats: { minutesPerDay: 400 } },
   });
+  const marked = chartPeriods({ ...trend, today: '2026-06-03' }).map(({ part }) => part);
+  expect(marked).toEqual([false, false, true]);
 });
 
 describe('the latest night', () => {

@@ -20,15 +20,6 @@ export interface Measured<Row> {
   pick: (row: Row) => Picked;
 }
 
-/** A trend's periods for a chart. Where most days are part days, the page says so, and only today is marked. */
-export const chartPeriods = <Stats,>({ frame }: Brief, { series, partDaysCounted }: Trend<Stats>) =>
-  series.map(({ from, to, endAt, partial, stats }) => ({
-    from,
-    to,
-    stats,
-    part: partial && (!partDaysCounted || endAt > frame.now),
-  }));
-
 /** One feed or sleep as a bar, named by when it began. */
 export const sessionBar = ({ format }: Brief, at: number, values: number[]) => ({
   from: dayOf(at),
@@ -46,9 +37,7 @@ export const trendRow = <Stats,>(
   quantity,
   ...keyFigure(trend, pick),
   // A part day would end the line in a plunge that means nothing.
-  spark: valuesOf(trend.series, pick).map(({ value, part }) =>
-    part && !trend.partDaysCounted ? null : value,
-  ),
+  spark: valuesOf(trend, pick).map(({ value, part }) => (part && !trend.partDaysCounted ? null : value)),
   basis: daysText(days),
 });
 
@@ -68,10 +57,7 @@ export const isListed = <Stats,>({ frame }: Brief, { whole }: Trend<Stats>) =>
 export function trendBlock<Stats>(brief: Brief, trend: Trend<Stats>, figure: Measured<Stats>, tone: Tone) {
   const { label, quantity, pick } = figure;
   const { format, frame } = brief;
-  const periods = chartPeriods(brief, trend).map((period) => ({
-    ...period,
-    value: period.stats ? (pick(period.stats) ?? null) : null,
-  }));
+  const periods = valuesOf(trend, pick);
   if (periods.every(({ value }) => value === null)) return null;
   return chartBlock(
     {

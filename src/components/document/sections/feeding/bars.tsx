@@ -1,11 +1,11 @@
-import type { Extremes, FeedingFigures, FeedingStats } from '@/lib/figures';
+import { chartPeriods, type Extremes, type FeedingFigures, type FeedingStats } from '@/lib/figures';
 import type { Feed } from '@/lib/records';
 import type { Quantity } from '@/lib/units';
 import { t } from '@/locales';
 import { BarChart, type BarSeries } from '../../../charts/BarChart';
 import { chartBlock } from '../../parts/blocks';
 import type { Brief } from '../../section';
-import { barKeys, chartPeriods, sessionBar } from '../trends';
+import { barKeys, sessionBar } from '../trends';
 
 interface Kind {
   quantity: Quantity;
@@ -41,7 +41,7 @@ export function dailyBars(
   const { format, frame } = brief;
   const { quantity, look, perDay } = KINDS[source];
   const byDay = frame.grain === 'day';
-  const periods = chartPeriods(brief, figures).map(({ stats, ...period }) => {
+  const periods = chartPeriods(figures).map(({ stats, ...period }) => {
     const day = stats && perDay(stats);
     return {
       ...period,

@@ -1,4 +1,4 @@
-import type { Night, SleepFigures } from '@/lib/figures';
+import { chartPeriods, type Night, type SleepFigures } from '@/lib/figures';
 import { DEEPEST_FIRST, type Stage } from '@/lib/samples';
 import { t } from '@/locales';
 import { BarChart } from '../../../charts/BarChart';
@@ -6,7 +6,7 @@ import { Hypnogram, stageLook } from '../../../charts/Hypnogram';
 import { chartBlock } from '../../parts/blocks';
 import type { LegendKey } from '../../parts/Legend';
 import type { Brief } from '../../section';
-import { barKeys, chartPeriods, sessionBar } from '../trends';
+import { barKeys, sessionBar } from '../trends';
 
 export const stagesIn = (minutes: Record<Stage, number>) =>
   DEEPEST_FIRST.filter((stage) => minutes[stage] > 0);
@@ -18,7 +18,7 @@ export function stageBars(brief: Brief, figures: SleepFigures) {
   const stages = DEEPEST_FIRST.filter((stage) =>
     figures.series.some(({ stats }) => stats?.stagesPerDay[stage]),
   );
-  const periods = chartPeriods(brief, figures).map(({ stats, ...period }) => ({
+  const periods = chartPeriods(figures).map(({ stats, ...period }) => ({
     ...period,
     values: stats && stages.map((stage) => stats.stagesPerDay[stage]),
     extremes: grain === 'day' ? undefined : stats?.dayMinutes,
