@@ -52,9 +52,18 @@ export function timelineOf({ day, feeds, sleeps, sampleTimes }: DayContents): Ac
   return timeline;
 }
 
-/** A day's split, which stops at the present minute. */
+/** A sleep ends with the minute that its last sample begins, so on the clock's minutes it can end this far ahead. */
+const SESSION_LEAD = 2 * MINUTE;
+
+/** A day's split, which stops at the present minute. A session in progress is whole, as on its own tab. */
 export function splitUntil(wholeDay: ActivitySpan[], now: number): Activity {
-  const until = Math.floor(now / MINUTE) * MINUTE;
+  const minute = Math.floor(now / MINUTE) * MINUTE;
+  const sessionEnds = wholeDay
+    .filter(
+      ({ kind, endAt }) => (kind === 'sleeping' || kind === 'feeding') && endAt <= minute + SESSION_LEAD,
+    )
+    .map(({ endAt }) => endAt);
+  const until = Math.max(minute, ...sessionEnds);
   const timeline = wholeDay
     .filter((span) => span.startAt < until)
     .map((span) => ({ ...span, endAt: Math.min(span.endAt, until) }));

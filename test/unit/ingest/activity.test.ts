@@ -1,3 +1,6 @@
+import { lastDays } from '@/lib/days';
+import { frameOf } from '@/lib/figures';
+import { readSleepFigures } from '@/services/figures';
 import { readActivity } from '@/services/ingest';
 import { saveRecord } from '@/services/store';
 import { at, bodyPackets, bottlePackets, drinking, openNursery, stages } from '../../support/nursery';
@@ -69,13 +72,24 @@ test('a sleep is split at midnight', async () => {
 });
 
 test('today stops at the present minute', async () => {
-  await phone.backfill(bodyPackets(at('14:00'), stages(['deep', 53])));
+  await phone.backfill(bodyPackets(at('14:00'), stages(['awake', 53])));
   expect(await split('2026-06-15', at('14:52:40'))).toMatchObject({
     total: 892,
-    minutes: { sleeping: 52, untracked: 840 },
+    minutes: { playing: 52, untracked: 840 },
   });
   expect(await split('2026-06-15', at('00:00:30'))).toMatchObject({ total: 0, timeline: [] });
 });
+
+test.each(['00', '20', '40'])(
+  'a sleep heard at %s s past each minute is as long in the split as on Sleep',
+  async (second) => {
+    const now = at(`14:52:${second}`);
+    await phone.hear(bodyPackets(at(`14:00:${second}`), stages(['deep', 53])));
+    const frame = frameOf({ birthDate: '2026-06-05' }, lastDays(1, '2026-06-15'), now);
+    const { byDay } = await phone.store.read((db) => readSleepFigures(db, phone.babyId, frame));
+    expect([(await split('2026-06-15', now)).minutes.sleeping, byDay[0].minutes]).toEqual([53, 53]);
+  },
+);
 
 test('a second of drift across a minute’s edge is no gap', async () => {
   const stamps = ['10:00:59', '10:02:00', '10:02:59', '10:04:00'].map((time) => ({ ts: at(time) / 1000 }));
