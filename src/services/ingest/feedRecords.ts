@@ -1,9 +1,11 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { SECOND } from '@/lib/days';
+import { HOUR, SECOND } from '@/lib/days';
 import { mergeFlows, packFlow, scoreOf, unpackFlow, type FlowPoint } from '@/lib/feeding';
 import { feeds, type Baby, type Feed, type Flow } from '@/lib/records';
 import { findRecord, removeRecord, saveRecord, type Db, type Tx } from '../store';
 import { bottleSpells } from '../store/tables/samples';
+import { asOf } from './derived';
+import { resendBlocks } from './samples';
 
 export interface DeletedFeed {
   feed: Feed | null;
@@ -24,7 +26,10 @@ export const readFlow = async (db: Db, { id, endAt }: Pick<Feed, 'id' | 'endAt'>
 export async function deleteFeed(tx: Tx, { id }: Pick<Feed, 'id'>): Promise<DeletedFeed> {
   const loose = packFlow(await readAllPoints(tx.db, id));
   await tx.db.update(bottleSpells).set({ loose }).where(eq(bottleSpells.feedId, id));
-  return { feed: await removeRecord(tx, 'feed', id), flow: await removeRecord(tx, 'flow', id) };
+  const feed = await removeRecord(tx, 'feed', id);
+  // Its progress was synced inside the sample blocks of its time. Sent again, they hold none.
+  if (feed?.sensorId) await resendBlocks(tx, feed.babyId, { ...feed, endAt: feed.endAt + HOUR });
+  return { feed, flow: await removeRecord(tx, 'flow', id) };
 }
 
 export async function restoreFeed(tx: Tx, { feed, flow }: DeletedFeed): Promise<void> {
@@ -37,6 +42,7 @@ export async function rescoreFeeds(tx: Tx, { id, birthDate }: Pick<Baby, 'id' | 
   const scored = and(eq(feeds.babyId, id), eq(feeds.ownerId, tx.userId), isNotNull(feeds.sensorId));
   for (const feed of await tx.db.select().from(feeds).where(scored)) {
     const score = scoreOf(feed, birthDate)?.score ?? null;
-    if (score !== feed.score) await saveRecord(tx, 'feed', { ...feed, score });
+    // It must lose to whatever another phone has done to the feed since, such as deleting it.
+    if (score !== feed.score) await saveRecord(asOf(tx, feed.updatedAt), 'feed', { ...feed, score });
   }
 }

@@ -1,7 +1,8 @@
 import { and, between, desc, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
-import { SECOND } from '@/lib/days';
+import { SECOND, type Span } from '@/lib/days';
+import { sensors } from '@/lib/records';
 import type { Sample } from '@/lib/samples';
-import type { Db, Tx } from '../store';
+import { enqueue, type Db, type Tx } from '../store';
 import { selectColumns } from '../store/selectColumns';
 import { samples, streams } from '../store/tables/samples';
 import { findStream, type Stream } from './streams';
@@ -38,9 +39,11 @@ const ofBaby = (db: Db, babyId: string) =>
     db.select({ key: streams.sensorKey }).from(streams).where(eq(streams.babyId, babyId)),
   );
 
+const during = (from: number, to: number) => and(gte(samples.ts, from / SECOND), lt(samples.ts, to / SECOND));
+
 /** A baby's samples from `from` up to, but not including, `to` (both in ms), oldest first. */
 export const readSamples = (db: Db, babyId: string, from: number, to: number) =>
-  selectSamples(db, and(ofBaby(db, babyId), gte(samples.ts, from / SECOND), lt(samples.ts, to / SECOND)));
+  selectSamples(db, and(ofBaby(db, babyId), during(from, to)));
 
 export const readStreamSince = (db: Db, { sensorKey }: Stream, from: number) =>
   selectSamples(db, and(eq(samples.sensorKey, sensorKey), gte(samples.ts, from / SECOND)));
@@ -61,6 +64,18 @@ export async function newestSampleTs(db: Db, babyId: string): Promise<number | u
 /** Samples are synced in blocks of consecutive seqs. */
 export const blockOf = (seq: number) => Math.floor(seq / BLOCK_SIZE);
 export const sampleBlockId = (sensorId: string, seq: number) => `${sensorId}_${blockOf(seq)}`;
+
+/** Queues again this member's blocks that have a sample in the span. */
+export async function resendBlocks(tx: Tx, babyId: string, { startAt, endAt }: Span): Promise<void> {
+  const mine = await tx.db
+    .select({ sensorId: streams.sensorId, seq: samples.seq })
+    .from(sensors)
+    .innerJoin(streams, eq(streams.sensorId, sensors.id))
+    .innerJoin(samples, eq(samples.sensorKey, streams.sensorKey))
+    .where(and(eq(sensors.babyId, babyId), eq(sensors.ownerId, tx.userId), during(startAt, endAt)));
+  for (const id of new Set(mine.map(({ sensorId, seq }) => sampleBlockId(sensorId, seq))))
+    await enqueue(tx, 'sampleBlock', id, babyId);
+}
 
 export async function readSampleBlock(db: Db, blockId: string) {
   const cut = blockId.lastIndexOf('_');

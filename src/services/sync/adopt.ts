@@ -3,7 +3,8 @@ import isEqual from 'lodash.isequal';
 import { babyIdOf, isTombstone, type Entry, type Kind } from '@/lib/records';
 import { parseEntry } from '@/lib/records/cloud';
 import { photoPath, reportFolder, type Files } from '../files/paths';
-import { insertEntry, placeEntry, type Tx } from '../store';
+import { rescoreFeeds } from '../ingest';
+import { findRecord, insertEntry, placeEntry, type Tx } from '../store';
 import { outbox } from '../store/tables/outbox';
 import type { CloudDocument } from './server';
 import { keepUnsaved, losesTyping } from './unsaved';
@@ -38,6 +39,9 @@ async function placeFile({ userId }: Tx, files: Files, { kind, entry, jpeg }: Ve
 export async function adopt(tx: Tx, files: Files, version: Version): Promise<boolean> {
   const { kind, entry } = version;
   await placeFile(tx, files, version);
+  // Only a feed's owner can write it, so each member's phone follows a corrected birth date for its own.
+  if ('birthDate' in entry && entry.birthDate !== (await findRecord(tx.db, 'baby', entry.id))?.birthDate)
+    await rescoreFeeds(tx, entry);
   await placeEntry(tx, kind, entry);
   const unqueued = await tx.db
     .delete(outbox)

@@ -1,5 +1,7 @@
+import { SECOND } from '@/lib/days';
 import { isTombstone, type Entry } from '@/lib/records';
 import { documentPath, HAPPENED_AT } from '@/lib/records/cloud';
+import type { Sample } from '@/lib/samples';
 import { readSampleBlock } from '../ingest';
 import { findEntry, type Db } from '../store';
 import type { QueueRow } from '../store/tables/outbox';
@@ -40,16 +42,17 @@ async function recordWrite(db: Db, { store, files }: SyncContext, row: QueueRow,
   return write.fields.jpeg === null ? null : write;
 }
 
-async function blockWrite(
-  db: Db,
-  ownerId: string,
-  { id }: QueueRow,
-  riders: Version[],
-): Promise<Write | null> {
+/** A feed rides only with readings of its own time, which is where its deletion clears it away. */
+const mayRide = ({ kind, entry }: Version, samples: Sample[]) =>
+  kind !== 'feed' || ('startAt' in entry && samples.some(({ ts }) => ts * SECOND >= entry.startAt));
+
+async function addBlock(db: Db, batch: Batch, ownerId: string, { id }: QueueRow, waiting: Version[]) {
   const block = await readSampleBlock(db, id);
-  if (!block?.samples.length) return null;
+  if (!block?.samples.length) return;
+  const riders = waiting.filter((rider) => mayRide(rider, block.samples));
   const path = documentPath('sampleBlock', id, block.babyId);
-  return { path, fields: packBlock({ ...block, id, ownerId }, riders), mode: 'merge' };
+  batch.writes.push({ path, fields: packBlock({ ...block, id, ownerId }, riders), mode: 'merge' });
+  batch.riders.push(...riders);
 }
 
 /** A batch is about one baby, since the rules may look up only so many memberships. A photo is large enough alone. */
@@ -75,14 +78,14 @@ export async function nextBatch(db: Db, context: SyncContext, pacer: Pacer, size
   const nextDue = Math.min(...waiting.map(({ delay }) => delay));
   const batch: Batch = { rows: due.map(({ row }) => row), writes: [], written: [], riders: [], nextDue };
   const carrier = batch.rows.find((row) => row.kind === 'sampleBlock');
-  batch.riders = waiting.filter(({ row }) => row.babyId === carrier?.babyId).map(({ record }) => record);
+  const riders = waiting.filter(({ row }) => row.babyId === carrier?.babyId).map(({ record }) => record);
   for (const { row, record } of due) {
-    const write =
-      row.kind === 'sampleBlock'
-        ? await blockWrite(db, store.userId, row, row === carrier ? batch.riders : [])
-        : record && (await recordWrite(db, context, row, record));
+    if (row.kind === 'sampleBlock')
+      await addBlock(db, batch, store.userId, row, row === carrier ? riders : []);
+    if (!record) continue;
+    const write = await recordWrite(db, context, row, record);
     if (write) batch.writes.push(write);
-    if (record) batch.written.push(record);
+    batch.written.push(record);
   }
   return batch;
 }

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '@/lib/days';
-import { settle } from '@/services/ingest';
+import { deleteFeed, settle } from '@/services/ingest';
 import { updateSensor } from '@/services/monitor/pairing';
 import { ingest, SENSOR_IDS, stream, syncedFamily } from '../../support/sync/family';
 import { at, bodyPackets, bottlePackets, drinking, heartRates, stages, times } from '../../support/nursery';
@@ -25,6 +25,24 @@ test.each([
   expect(sam.rows('feeds')).toMatchObject([{ ongoing: 0, suckedMl: 30 }]);
   expect(sam.rows('flows')).toEqual(anna.rows('flows'));
   expect(anna.meter.writes).toBe(writes);
+});
+
+test('a deleted feed leaves none of its progress on the server', async () => {
+  const { anna, database, clock, moment } = await syncedFamily();
+  const blocksWithFeed = () =>
+    database.all('babies/mira/sampleBlocks').filter(({ fields }) => fields.progress.includes('suckedMl'));
+  const body = bodyPackets(at('08:00'), heartRates(times(5, 130)), 177);
+  await stream(anna, [...body, ...bottlePackets(at('08:00:20'), drinking(120, 90, 230))]);
+  await ingest(anna, bodyPackets(at('05:04'), heartRates(times(50, 130))));
+  await moment();
+  await anna.store.write((tx) => settle(tx, SENSOR_IDS.bottle, 'disconnect'));
+  await clock.advance(2 * HOUR);
+  expect(blocksWithFeed()).not.toEqual([]);
+
+  await anna.restart();
+  await anna.store.write((tx) => deleteFeed(tx, anna.rows('feeds')[0]));
+  await moment();
+  expect(blocksWithFeed()).toEqual([]);
 });
 
 test('a sleep and the battery stay current without writes of their own, and reach their documents at last', async () => {

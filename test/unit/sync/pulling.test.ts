@@ -1,9 +1,13 @@
 import { max, pairs } from 'd3-array';
 import { dayStart, HOUR, MINUTE } from '@/lib/days';
 import { frameOf } from '@/lib/figures';
+import { editBaby } from '@/services/family/babies';
 import { readVitalTrend } from '@/services/figures';
+import { ingestPackets } from '@/services/ingest';
 import { addressOf } from '@/services/monitor/pairing';
+import { saveRecord } from '@/services/store';
 import { PAGING } from '@/services/sync/collections';
+import { readUnsaved } from '@/services/sync/unsaved';
 import {
   addPhoto,
   ingest,
@@ -13,7 +17,7 @@ import {
   syncedFamily,
   writeNote,
 } from '../../support/sync/family';
-import { at, bodyPackets, heartRates, times } from '../../support/nursery';
+import { at, bodyPackets, bottlePackets, drinking, heartRates, times } from '../../support/nursery';
 
 const TODAY = { from: '2026-06-15', to: '2026-06-15' };
 const WEEK = { from: '2026-06-09', to: '2026-06-15' };
@@ -205,4 +209,43 @@ test('what a full disk kept out is pulled again', async () => {
   write.mockRestore();
   await clock.advance(MINUTE);
   expect(pictureOf(sam, 'arm')).toEqual(Uint8Array.of(1));
+});
+
+/** Today becomes day 24, on which a full feed is 140 ml: twice that of day 10. */
+const correctBirthDate = (phone) =>
+  phone.store.write((tx) => editBaby(tx, phone.rows('babies')[0], { birthDate: '2026-05-22' }));
+
+test("a corrected birth date rescores the feeds of a caregiver's bottle", async () => {
+  const { anna, sam, moment } = await syncedFamily();
+  const bottle = { ...anna.rows('sensors').find(({ kind }) => kind === 'bottle'), id: 'mira_sam_PF' };
+  await sam.store.write(async (tx) => {
+    await saveRecord(tx, 'sensor', bottle);
+    await ingestPackets(tx, bottle.id, bottlePackets(at('07:00'), drinking(120, 50, 525)));
+  });
+  await moment();
+  expect(anna.rows('feeds')).toMatchObject([{ ownerId: 'sam', score: 92 }]);
+
+  await correctBirthDate(anna);
+  await moment();
+  expect([anna, sam].map((phone) => phone.rows('feeds')[0].score)).toEqual([62, 62]);
+});
+
+test('a phone that rescores late neither restores a deleted feed nor reports a lost edit', async () => {
+  const { anna, addPhone, moment } = await syncedFamily();
+  await ingest(anna, bottlePackets(at('05:00'), drinking(120, 50, 525)));
+  await ingest(anna, bottlePackets(at('07:00'), drinking(120, 50, 525), 527));
+  await moment();
+  const tablet = await addPhone('anna');
+  await moment();
+  tablet.kill();
+
+  await remove(anna, 'feed', anna.rows('feeds')[0].id);
+  await correctBirthDate(anna);
+  await moment();
+  await tablet.start();
+  await moment();
+  for (const phone of [anna, tablet]) {
+    expect(phone.rows('feeds')).toMatchObject([{ startAt: at('07:00'), score: 62 }]);
+    expect([phone.count('outbox'), await phone.store.read(readUnsaved)]).toEqual([0, []]);
+  }
 });
