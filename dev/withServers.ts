@@ -1,17 +1,12 @@
 // Runs a command while the emulators, and with --app the demo build, are up: tsx dev/withServers.ts [--app] COMMAND...
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { startEmulators } from './emulators';
-import { serveDemo } from './web';
+import { whileServing } from './servers';
 
-async function main(): Promise<number> {
-  const words = process.argv.slice(2);
-  const withApp = words[0] === '--app';
-  const [command, ...options] = words.slice(withApp ? 1 : 0);
-  const servers = await Promise.all([startEmulators(), withApp ? serveDemo() : null]);
-  const [status] = await once(spawn(command!, options, { stdio: 'inherit' }), 'exit');
-  await Promise.all(servers.map((server) => server?.stop()));
-  return status ?? 1;
-}
+const words = process.argv.slice(2);
+const app = words[0] === '--app';
+const [command, ...options] = words.slice(app ? 1 : 0);
 
-void main().then(process.exit);
+void whileServing({ app }, () => once(spawn(command!, options, { stdio: 'inherit' }), 'exit')).then(
+  ([status]) => process.exit(status ?? 1),
+);
