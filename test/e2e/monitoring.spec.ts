@@ -72,6 +72,17 @@ test('check 4: two packets over the limit give one notification and one open ale
   expect(await notifications.shown()).toEqual([]);
 });
 
+test('an alert can be acknowledged over a sheet that no screen owns', async ({ phone }) => {
+  const { page, sensors } = await watching(phone, await createParent(HIGH_AT_160));
+  await button(page, 'Settings').click();
+  await button(page, 'Delete account').click();
+  await sensors.send('body', { hr: 170 });
+  await sensors.send('body', { hr: 170 });
+  await button(page, 'Acknowledge').click();
+  await expect(page.getByRole('alert').filter({ hasText: HIGH })).toHaveCount(0);
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
+
 test('check 5: with the SpO2 rule off, an SpO2 of 85 raises nothing', async ({ phone }) => {
   const { page, sensors, notifications } = await watching(
     phone,

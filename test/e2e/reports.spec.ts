@@ -42,7 +42,7 @@ test('a preview shows the pages that get shared, and a past report opens, repeat
   await printsReach(page, 1);
   await button(page, 'Change').click();
 
-  const rows = button(page, /Growth, Feeding, Sleep, Vitals/);
+  const rows = button(page, /All sections/);
   const choose = async (action) => {
     await rows.first().click();
     await button(page.getByRole('dialog'), action).click();
@@ -59,6 +59,9 @@ test('a preview shows the pages that get shared, and a past report opens, repeat
   await choose('Delete');
   await button(page.getByRole('alertdialog'), 'Delete').click();
   await expect(rows).toHaveCount(1);
+
+  const toast = await page.getByText('Report deleted').boundingBox();
+  expect(toast.y + toast.height).toBeLessThan((await button(page, 'Create and share').boundingBox()).y);
 });
 
 test('a report that cannot be made says why', async ({ phone }) => {
@@ -82,7 +85,7 @@ test('another phone lists a report, and offers to make it again', async ({ phone
   const parent = await createParent({ days: 1, upload: 'all' });
   await button(await phone(parent, atReports), 'Create and share').click();
   const other = await phone(await createCaregiver(parent), atReports);
-  await button(other, /Growth, Feeding/).click();
+  await button(other, /All sections/).click();
   await expect(other.getByText('Its PDF is on the phone that made it.')).toBeVisible();
   await expect(button(other, 'Delete')).toBeHidden();
   await button(other, 'Make again').click();

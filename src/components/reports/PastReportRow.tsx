@@ -2,6 +2,7 @@ import { IconButton, ListRow } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
 import type { PastReport } from '@/hooks/usePastReports';
 import type { Format } from '@/lib/format';
+import { REPORT_SECTIONS } from '@/lib/records';
 import { t } from '@/locales';
 
 export interface PastReportProps {
@@ -12,7 +13,10 @@ export interface PastReportProps {
 
 export const describeReport = ({ sections, createdAt }: PastReport, format: Format) =>
   t('reports.past.detail', {
-    sections: sections.map((section) => t(`reports.sections.${section}`)).join(', '),
+    sections:
+      sections.length === REPORT_SECTIONS.length
+        ? t('reports.past.allSections')
+        : sections.map((section) => t(`reports.sections.${section}`)).join(', '),
     date: format.date(createdAt, 'dayMonth'),
   });
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { FormError, Hint, ListRow, RowGroup, Sheet, useConfirm } from '@/components/shared';
+import { FormError, Hint, ListRow, RowGroup, Sheet, useConfirm, useToast } from '@/components/shared';
 import { useUser } from '@/context/account';
 import { useFormat } from '@/hooks/useFormat';
 import { useDeleteReport, type PastReport } from '@/hooks/usePastReports';
@@ -17,6 +17,7 @@ export function PastReportSheet({
 }: PastReportProps & { onClose: () => void }) {
   const format = useFormat();
   const confirm = useConfirm();
+  const toast = useToast();
   const removal = useDeleteReport();
   const mine = report.ownerId === useUser().id;
 
@@ -32,7 +33,7 @@ export function PastReportSheet({
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (sure) removal.mutate(report, { onSuccess: onClose });
+    if (sure) removal.mutate(report, { onSuccess: closeAnd(() => toast(t('reports.past.deleted'))) });
   }
 
   return (

@@ -16,6 +16,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './feedback/Confirm';
 import { ToastProvider } from './feedback/Toast';
+import { ClearanceProvider } from './layout/clearance';
 import { paperTheme, routerTheme } from './libraryThemes';
 import { ThemeContext, themes } from './useTheme';
 
@@ -51,11 +52,13 @@ export function UiProviders({ children }: PropsWithChildren) {
             <ThemeProvider value={navigation}>
               <PaperProvider theme={paper}>
                 <StatusBar style="auto" />
-                <ToastProvider>
-                  <ConfirmProvider>
-                    <Portal.Host>{children}</Portal.Host>
-                  </ConfirmProvider>
-                </ToastProvider>
+                <ClearanceProvider>
+                  <ToastProvider>
+                    <ConfirmProvider>
+                      <Portal.Host>{children}</Portal.Host>
+                    </ConfirmProvider>
+                  </ToastProvider>
+                </ClearanceProvider>
               </PaperProvider>
             </ThemeProvider>
           </KeyboardProvider>

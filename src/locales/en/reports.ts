@@ -51,6 +51,7 @@ export const reports = {
     emptyTitle: 'No reports yet',
     emptyMessage: 'Each report that you create is kept here, to open or share again.',
     detail: '{{sections}} · made {{date}}',
+    allSections: 'All sections',
     elsewhere: 'Its PDF is on the phone that made it.',
     shareSpoken: 'Share the report for {{range}}',
     makeAgainSpoken: 'Make the report for {{range}} again',
@@ -61,6 +62,7 @@ export const reports = {
     makeAgainDetail: 'Same range and sections, with the latest data',
     deleteTitle: 'Delete this report?',
     deleteMessage: 'Only the report goes. Readings and entries stay.',
+    deleted: 'Report deleted',
     gone: 'This report is not on this phone.',
   },
   pages: {

@@ -5,6 +5,8 @@ import { lightTap } from './haptics';
 
 const SpringingRipple = Animated.createAnimatedComponent(TouchableRipple);
 const SPRING = { duration: 180, dampingRatio: 0.7 };
+/** In a browser, Paper's hover tint would stay on a row after the screen that it opened is closed. */
+const NO_HOVER = { backgroundColor: 'transparent' };
 
 interface Props extends ViewProps {
   onPress: () => void;
@@ -25,7 +27,7 @@ export function Touchable({ onPress, role = 'button', style, children, ...rest }
         lightTap();
         onPress();
       }}
-      style={[style, spring]}
+      style={[NO_HOVER, style, spring]}
       {...rest}
     >
       <>{children}</>

@@ -9,7 +9,8 @@ import { t } from '@/locales';
 import { radius, space } from '@/theme';
 import { IconButton } from '../controls/Button';
 import { Text, TextOrNode } from '../display/Text';
-import { column, useEdges } from '../layout/insets';
+import { useClearance } from '../layout/clearance';
+import { column, InsideFrame, useEdges } from '../layout/insets';
 import { Column, Row } from '../layout/Stacks';
 import { makeStyles } from '../useTheme';
 import { useOpenTask } from './interruptions';
@@ -45,11 +46,20 @@ function useCloseWithBaby(onClose: () => void) {
   }, [babyId, openedFor, onClose]);
 }
 
+/** A screen's sheet lies under the banners as it is. Any other lies over them, and begins where they end. */
+function useRoomAbove() {
+  const { top } = useEdges();
+  const { banners } = useClearance();
+  const { height } = useWindowDimensions();
+  return use(InsideFrame) || banners === 0
+    ? { marginTop: 0, top, scrimTop: -height }
+    : { marginTop: banners + space.xs, top: 0, scrimTop: 0 };
+}
+
 function OpenSheet({ onClose, title, subtitle, dirty = false, children }: Props) {
   const styles = useStyles();
-  const { top } = useEdges();
+  const { marginTop, top, scrimTop } = useRoomAbove();
   const { bottom } = useSafeAreaInsets();
-  const upToTheTop = { top: -useWindowDimensions().height };
   const [room, setRoom] = useState<number>();
   const discard = useAskToDiscard();
   const dismiss = async () => {
@@ -69,9 +79,9 @@ function OpenSheet({ onClose, title, subtitle, dirty = false, children }: Props)
       aria-label={title}
       onAccessibilityEscape={dismiss}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height - top)}
-      style={styles.layer}
+      style={[styles.layer, { marginTop }]}
     >
-      <Animated.View entering={FadeIn} style={[StyleSheet.absoluteFill, upToTheTop]}>
+      <Animated.View entering={FadeIn} style={[StyleSheet.absoluteFill, { top: scrimTop }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={styles.scrim} />
       </Animated.View>
       <BottomSheet

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { t } from '@/locales';
 import { radius, size, space } from '@/theme';
+import { useClearance } from '../layout/clearance';
 import { useTabBarOffset } from '../layout/insets';
 
 type ShowToast = (text: string, options?: { onUndo?: () => void }) => void;
@@ -20,8 +21,8 @@ export function ToastProvider({ children }: PropsWithChildren) {
     (text, options) => setToast((last) => ({ key: (last?.key ?? 0) + 1, text, ...options })),
     [],
   );
-  // The same height clears the tab bar and a screen's pinned button.
-  const bottom = useTabBarOffset() + size.tabBar;
+  // The same height clears the tab bar and a screen's pinned button, unless the screen has both.
+  const bottom = Math.max(useTabBarOffset() + size.tabBar, useClearance().footer);
 
   return (
     <ToastContext value={show}>

@@ -1,9 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { space } from '@/theme';
 import { makeStyles } from '../useTheme';
-import { column, useEdges } from './insets';
+import { useKeepClear } from './clearance';
+import { column, InsideTabs, useEdges } from './insets';
 
 export interface Pinned {
   header?: ReactNode;
@@ -11,17 +13,24 @@ export interface Pinned {
   footer?: ReactNode;
 }
 
+function AboveTabBar(props: ViewProps) {
+  const [height, setHeight] = useState(0);
+  useKeepClear('footer', useIsFocused() ? height : 0);
+  return <View {...props} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />;
+}
+
 /** What stays in place around a screen's scrolling part. */
 export function Page({ header, footer, children }: PropsWithChildren<Pinned>) {
   const styles = useStyles();
   const { top, bottom } = useEdges();
+  const Footer = use(InsideTabs) ? AboveTabBar : View;
   return (
     <View style={[styles.page, { paddingTop: top }]}>
       {header ? <View style={styles.header}>{header}</View> : null}
       {children}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom - space.sm }}>
-          <View style={[styles.footer, { paddingBottom: bottom }]}>{footer}</View>
+          <Footer style={[styles.footer, { paddingBottom: bottom }]}>{footer}</Footer>
         </KeyboardStickyView>
       ) : null}
     </View>
