@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { notInArray } from 'drizzle-orm';
 import { babies, invites } from '@/lib/records';
 import { callServer } from '@/services/cloud/callServer';
-import { saveRecord, type Store } from '@/services/store';
+import { saveRecord, type Store, type Tx } from '@/services/store';
 import { outbox } from '@/services/store/tables/outbox';
+import { cursors } from '@/services/store/tables/sync';
+import { PULLED_KINDS } from '@/services/sync/collections';
 import { playRecording, type Played, type RecordingLine } from '../recording';
 import { createAccount, type Login } from './accounts';
 
@@ -16,6 +18,17 @@ export interface ParentSeed {
   /** Adds more to the phone before it syncs. */
   prepare?: (store: Store, played: Played) => Promise<unknown>;
   clock?: () => number;
+}
+
+/**
+ * A real phone hears its own writes back day by day. This one has sent months at once, and its first report
+ * would wait for them all, though the server holds nothing else.
+ */
+async function markCaughtUp({ db }: Tx, babyId: string) {
+  await db.delete(cursors);
+  await db
+    .insert(cursors)
+    .values(PULLED_KINDS.map((kind) => ({ babyId, kind, since: Date.now(), behind: false, oldest: null })));
 }
 
 /** A parent whose phone holds a recording. */
@@ -35,6 +48,7 @@ export async function seedParent(login: Login, { lines, paired, upload, prepare,
   await prepare?.(store, played);
   const readCode = async () => (await store.read((db) => db.select().from(invites)))[0]?.code;
   if (upload !== 'nothing') await send(readCode);
+  if (upload === 'all') await store.write((tx) => markCaughtUp(tx, played.baby.id));
   return { ...played, inviteCode: await readCode(), ...(await handToBrowser()) };
 }
 

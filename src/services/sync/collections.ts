@@ -36,7 +36,7 @@ export const FOR_TODAY: PulledKind[][] = [
   ['sampleBlock'],
 ];
 
-const PULLED_KINDS = Object.keys(PAGING) as PulledKind[];
+export const PULLED_KINDS = Object.keys(PAGING) as PulledKind[];
 
 export const FOR_LATER = PULLED_KINDS.filter((kind) => !FOR_TODAY.flat().includes(kind));
 
