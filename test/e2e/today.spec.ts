@@ -104,6 +104,14 @@ test('Vital detail steps through days and periods, and reads a value under the f
   await expect(today.getByText('High 180')).toBeVisible();
   await expect(button(page, 'Later')).toBeDisabled();
 
+  await test.step('a touched value does not outlast its range', async () => {
+    await page.getByRole('radio', { name: 'Week' }).click();
+    await expect(today).toBeHidden();
+    await page.getByRole('radio', { name: 'Day' }).click();
+    await expect(today.getByText('High 180')).toBeVisible();
+    expect(await page.getByText('12:00 · awake').count()).toBe(0);
+  });
+
   await button(page, 'Earlier').click();
   await expect(chart('7 readings, lowest 130 bpm, mean 154 bpm, highest 191 bpm, 1 alert')).toBeVisible();
   await expect(page.getByText('Above 180 bpm for 4 min')).toBeVisible();

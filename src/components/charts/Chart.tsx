@@ -14,6 +14,8 @@ interface ChartProps {
   width?: number;
   /** What a screen reader says in place of the picture. */
   summary: string;
+  /** Names the range or measure that is drawn. A touched value goes when it changes. */
+  subject?: string | number;
   /** Leaves touches to whatever holds the chart. */
   still?: boolean;
   /** Shows a touched value over the heading above the chart, where it hides no data. That must hold no control. */
@@ -35,6 +37,7 @@ export function Chart({
   height: ownHeight,
   width: fixedWidth,
   summary,
+  subject,
   still,
   readsAbove,
   children,
@@ -66,11 +69,16 @@ export function Chart({
       )}
     </View>
   );
-  return still ? picture : <TouchToRead>{picture}</TouchToRead>;
+  return still ? picture : <TouchToRead subject={subject}>{picture}</TouchToRead>;
 }
 
-function TouchToRead({ children }: { children: ReactNode }) {
+function TouchToRead({ subject, children }: Pick<ChartProps, 'subject' | 'children'>) {
   const [touchX, setTouchX] = useState<number | null>(null);
+  const [drawn, setDrawn] = useState(subject);
+  if (drawn !== subject) {
+    setDrawn(subject);
+    setTouchX(null);
+  }
 
   useEffect(() => {
     if (touchX === null) return;

@@ -76,7 +76,7 @@ export function CurvesCard({ measure, points }: { measure: Measure; points: Grow
           </Text>
         </Column>
       </Row>
-      <Chart height={230} summary={summary}>
+      <Chart height={230} summary={summary} subject={measure}>
         <GrowthChart
           sex={baby.sex}
           measure={measure}

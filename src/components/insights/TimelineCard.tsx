@@ -40,7 +40,12 @@ export function TimelineCard({ day, timeline }: { day: Day; timeline: ActivitySp
           {t('insights.timelineHint')}
         </Text>
       </Column>
-      <Chart readsAbove height={140} summary={t('insights.timelineSummary', { parts: parts.join('. ') })}>
+      <Chart
+        readsAbove
+        height={140}
+        subject={startAt}
+        summary={t('insights.timelineSummary', { parts: parts.join('. ') })}
+      >
         <SpanTimeline from={startAt} to={endAt} until={timeline.at(-1)?.endAt} lanes={lanes} />
       </Chart>
     </Card>

@@ -44,6 +44,7 @@ export function ScoreTrend<Stats>({ subject, trend, scoreOf, days }: Props<Stats
         <Chart
           readsAbove
           height={124}
+          subject={trend.whole.from + trend.whole.to}
           summary={t('sessions.trendSummary', {
             title,
             average: format.quantity('score', average),

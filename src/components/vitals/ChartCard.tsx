@@ -24,7 +24,7 @@ export function ChartCard({ history: { view, whole }, title, help, summary, draw
           {help}
         </Text>
       </Column>
-      <Chart readsAbove height={270} summary={summary}>
+      <Chart readsAbove height={270} summary={summary} subject={whole.from + whole.to}>
         {drawing}
       </Chart>
       <Divider />
