@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ListRow } from '@/components/shared';
 import { useMemberName } from '@/hooks/useFamily';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,7 +14,7 @@ function acknowledgement({ acknowledgedAt }: Alert, name: string | undefined, fo
 }
 
 /** It names the limit that was in force at the time, which may not be the line on the chart. */
-export function AlertRow({ alert, dated }: { alert: Alert; dated: boolean }) {
+export const AlertRow = memo(function AlertRow({ dated, ...alert }: Alert & { dated: boolean }) {
   const { metric, side, startAt, endedAt } = alert;
   const format = useFormat();
   const acknowledger = useMemberName(alert.babyId, alert.acknowledgedBy);
@@ -43,4 +44,4 @@ export function AlertRow({ alert, dated }: { alert: Alert; dated: boolean }) {
       right={dated ? format.date(startAt, 'dayMonth') : undefined}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
 import {
   BackHeader,
@@ -25,7 +26,7 @@ import { METRIC_ICONS } from './metricIcons';
 import { PositionCard } from './PositionCard';
 import { ReadingsCard } from './ReadingsCard';
 
-function HistoryCard({ history }: { history: MetricHistory }) {
+const HistoryCard = memo(function HistoryCard({ history }: { history: MetricHistory }) {
   if (history.metric === 'position' && history.whole.stats)
     return <PositionCard history={history} stats={history.whole.stats} />;
   if (history.metric !== 'position' && history.whole.stats)
@@ -38,7 +39,7 @@ function HistoryCard({ history }: { history: MetricHistory }) {
       message={t('vitals.empty.message')}
     />
   );
-}
+});
 
 export function VitalScreen({ metric }: { metric: Metric }) {
   const baby = useBaby();
@@ -81,7 +82,7 @@ export function VitalScreen({ metric }: { metric: Metric }) {
       keyOf={({ id }) => id}
       renderRow={(alert, place) => (
         <CardSlice {...place}>
-          <AlertRow alert={alert} dated={view !== 'day' || dayOf(alert.startAt) !== range.to} />
+          <AlertRow {...alert} dated={view !== 'day' || dayOf(alert.startAt) !== range.to} />
         </CardSlice>
       )}
       end={<WellnessLine />}
