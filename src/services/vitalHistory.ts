@@ -27,12 +27,12 @@ async function readVital(db: Db, babyId: string, metric: Vital, view: PeriodView
 export async function readVitalHistory(db: Db, baby: Baby, { metric, view, range }: VitalQuery, now: number) {
   const frame = frameOf(baby, range, now, metric === 'position' && view === 'year' ? 'month' : 'day');
   const { startAt, endAt } = frame.whole;
-  const alerts = await readAlertsDuring(db, baby.id, startAt, endAt);
+  const alerts = await readAlertsDuring(db, baby.id, metric, startAt, endAt);
   return {
     view,
     now,
     limit: (await limitsInForce(db, baby.id))[metric],
-    alerts: alerts.filter((alert) => alert.metric === metric).reverse(),
+    alerts: alerts.reverse(),
     samples: view === 'day' ? await readSamples(db, baby.id, startAt, endAt) : [],
     ...(metric === 'position'
       ? { metric, ...(await readPositionTrend(db, baby.id, frame)) }

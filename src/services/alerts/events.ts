@@ -1,6 +1,7 @@
 import { group } from 'd3-array';
 import { and, eq, gt, gte, isNull, lt, or, type SQL } from 'drizzle-orm';
 import { acknowledgementId, acknowledgements, alertEvents, type AlertEvent } from '@/lib/records';
+import type { Metric } from '@/lib/samples';
 import { saveRecord, type Db, type Tx } from '../store';
 import { limitsInForce } from './limits';
 
@@ -39,12 +40,13 @@ export const readAlerts = (db: Db, babyId: string, from: number, to: number) =>
     and(eq(alertEvents.babyId, babyId), gte(alertEvents.startAt, from), lt(alertEvents.startAt, to)),
   );
 
-/** Like `readAlerts`, with those that opened earlier and were still going on at `from`. */
-export const readAlertsDuring = (db: Db, babyId: string, from: number, to: number) =>
+/** Like `readAlerts` for one metric, with those that opened earlier and were still going on at `from`. */
+export const readAlertsDuring = (db: Db, babyId: string, metric: Metric, from: number, to: number) =>
   selectAlerts(
     db,
     and(
       eq(alertEvents.babyId, babyId),
+      eq(alertEvents.metric, metric),
       lt(alertEvents.startAt, to),
       or(isNull(alertEvents.endedAt), gt(alertEvents.endedAt, from)),
     ),
